@@ -1,0 +1,3 @@
+export async function expectRefusal(request, code) {
+  await expect(request).rejects.toMatchObject({ name: 'RefusalError', code });
+}

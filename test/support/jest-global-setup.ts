@@ -1,0 +1,5 @@
+import { startTestEmulators } from './test-emulators';
+
+export default async function setUpEmulators() {
+  globalThis.stopEmulators = await startTestEmulators();
+}
