@@ -1,0 +1,2 @@
+// Phones decode barcodes natively and need no set-up.
+export {};

@@ -1,0 +1,66 @@
+export const generalStrings = {
+  tabs: {
+    dashboard: 'Dashboard',
+    shift: 'Shift',
+    receiving: 'Receiving',
+    team: 'Team',
+    profile: 'Profile',
+  },
+  common: {
+    back: 'Back',
+    choose: 'Choose…',
+    close: 'Close',
+    date: 'Date',
+    discardChanges: 'Don’t save',
+    dismiss: 'Dismiss',
+    email: 'Email',
+    hours: '{{hours}}\u00a0h',
+    lastUpdated: 'Last updated {{time}}.',
+    leaveTitle: 'Leave without saving?',
+    loading: 'Loading…',
+    name: 'Name',
+    no: 'No',
+    notNow: 'Not now',
+    notSet: 'Not set',
+    nothingFound: 'Nothing found',
+    nothingFoundText: 'Try another search or filter.',
+    offline: 'Offline',
+    optional: 'Optional',
+    phone: 'Phone',
+    retry: 'Retry',
+    save: 'Save',
+    search: 'Search',
+    status: 'Status',
+    unsavedChanges: 'Your changes are not saved yet.',
+    yes: 'Yes',
+  },
+  units: {
+    pcs: 'pcs',
+    kg: 'kg',
+    l: 'l',
+    box: 'box',
+  },
+  system: {
+    crashTitle: 'Something went wrong',
+    crashText: 'Your shift taps and drafts are still on this phone.',
+    settingsTitle: 'Tallybay is not set up',
+    settingsText:
+      'These settings are missing or invalid: {{names}}. Add them to mobile/.env and build the app again.',
+    notFoundTitle: 'Not found',
+    notFoundText: 'This link doesn’t lead to a screen.',
+    goHome: 'Go to the main screen',
+  },
+  sync: {
+    storageFull:
+      'This phone’s storage is full, so your latest changes are not saved on it. Keep the app open until they are sent, or free some space.',
+    cacheDisabled:
+      'The catalogue and lists don’t fit on this phone. After a restart, looking up codes needs a connection.',
+    rightsWithdrawn:
+      'You can no longer receive goods. Your unsent drafts stay on this phone, and are sent if a manager gives the right back.',
+    draftRefused: 'This draft is safe on this phone, but could not be sent. {{reason}}',
+    discardRefused: 'The draft was not discarded. {{reason}}',
+    barcodeRefused: 'Code {{barcode}} was not saved. {{reason}}',
+    unitDiffers:
+      '“{{name}}” was already in the catalogue as “{{existingName}}”, counted in {{existingUnit}}, not {{unit}}. Its lines moved there: check their quantities.',
+  },
+};

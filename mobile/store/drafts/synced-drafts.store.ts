@@ -1,0 +1,90 @@
+import type { Note } from '@tallybay/domain';
+import { create } from 'zustand';
+
+import { watchRecord } from '@/services/firestore.service';
+import type { Unsubscribe } from '@/utils/async';
+
+import type { DraftContent } from '../outbox/outbox-entry';
+import { getDataKey, type AccountScope } from '../storage-keys';
+import { loadData, saveData } from '../storage.store';
+
+/** The last version of a draft that the server is known to have. Newer edits are in the outbox. */
+export type SyncedDraft = DraftContent &
+  Pick<Note, 'id' | 'revision' | 'version' | 'createdBy' | 'createdAt'>;
+
+interface SyncedDraftsState {
+  scope: AccountScope | null;
+  drafts: ReadonlyMap<string, SyncedDraft>;
+}
+
+export const useSyncedDraftsStore = create<SyncedDraftsState>(() => ({
+  scope: null,
+  drafts: new Map(),
+}));
+
+export function pickDraftContent({
+  supplierId,
+  orderId,
+  supplierDocumentNumber,
+  comment,
+  forkedFrom,
+  lines,
+}: DraftContent): DraftContent {
+  return { supplierId, orderId, supplierDocumentNumber, comment, forkedFrom, lines };
+}
+
+export function setSyncedDraft(noteId: string, draft: SyncedDraft | null): void {
+  const { scope, drafts } = useSyncedDraftsStore.getState();
+  if (!scope || (!draft && !drafts.has(noteId))) return;
+  const nextDrafts = new Map(drafts);
+  if (draft) nextDrafts.set(noteId, draft);
+  else nextDrafts.delete(noteId);
+  useSyncedDraftsStore.setState({ drafts: nextDrafts });
+  void saveData(getDataKey(scope, `drafts/${noteId}`), draft);
+}
+
+/** Keeps a newer draft, and drops the copy of a note that was posted or discarded. */
+export function applyServerNote(noteId: string, note: Note | null): void {
+  if (note?.status !== 'draft') {
+    setSyncedDraft(noteId, null);
+    return;
+  }
+  const { id, revision, version, createdBy, createdAt } = note;
+  const knownVersion = useSyncedDraftsStore.getState().drafts.get(noteId)?.version ?? 0;
+  if (version > knownVersion)
+    setSyncedDraft(noteId, {
+      ...pickDraftContent(note),
+      id,
+      revision,
+      version,
+      createdBy,
+      createdAt,
+    });
+}
+
+export async function openSyncedDrafts(scope: AccountScope): Promise<Unsubscribe> {
+  const storedDrafts = await loadData<SyncedDraft>(getDataKey(scope, 'drafts/'));
+  const listeners = new Map<string, Unsubscribe>();
+  const unsubscribe = useSyncedDraftsStore.subscribe(({ drafts }) => {
+    for (const [noteId, stopListening] of listeners) {
+      if (drafts.has(noteId)) continue;
+      stopListening();
+      listeners.delete(noteId);
+    }
+    for (const noteId of drafts.keys()) {
+      if (listeners.has(noteId)) continue;
+      listeners.set(
+        noteId,
+        watchRecord(scope.teamId, 'notes', noteId, (note) => applyServerNote(noteId, note)),
+      );
+    }
+  });
+  useSyncedDraftsStore.setState({
+    scope,
+    drafts: new Map(storedDrafts.map((draft) => [draft.id, draft])),
+  });
+  return () => {
+    useSyncedDraftsStore.setState({ scope: null, drafts: new Map() });
+    unsubscribe();
+  };
+}
