@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { calculateCheckDigit, getDay, getInstant, splitIntoChunks } from '@tallybay/domain';
+import {
+  addMonths,
+  calculateCheckDigit,
+  getDay,
+  getInstant,
+  getMonth,
+  splitIntoChunks,
+} from '@tallybay/domain';
 
 import { TEST_PASSWORD, auth, createCaller } from './server';
 
@@ -21,6 +28,10 @@ export function parseTeamTime(text, timeZone = TEAM_TIME_ZONE) {
 
 export function getToday() {
   return getDay(Date.now(), TEAM_TIME_ZONE);
+}
+
+export function getLastMonth() {
+  return addMonths(getMonth(getToday()), -1);
 }
 
 export function createBarcode(index) {

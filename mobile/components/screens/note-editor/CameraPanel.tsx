@@ -1,0 +1,105 @@
+import '@/config/barcode-decoder';
+
+import { CameraView, type BarcodeSettings } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
+import * as Linking from 'expo-linking';
+import { t } from 'i18next';
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { Banner, IconButton } from '@/components/ui';
+import { useCameraAccess } from '@/hooks/useCameraAccess';
+import type { ScanHandler } from '@/hooks/useScanner';
+import { useColors } from '@/styles/colors';
+import { radii, spacing } from '@/styles/tokens';
+import { showFailureToast } from '@/utils/feedback';
+
+const SCANNER_SETTINGS: BarcodeSettings = {
+  barcodeTypes: ['ean13', 'ean8', 'upc_a', 'code128', 'qr'],
+};
+const MIN_HEIGHT = 80;
+const MAX_HEIGHT = 170;
+/** What the header, code field, feedback, active line and footer need of the window's height. */
+const RESERVED_HEIGHT = 540;
+
+function openSettings(): void {
+  // A browser cannot open its own settings.
+  Linking.openSettings().catch(() => showFailureToast(t('scanner.openSettingsManually')));
+}
+
+/** Mount it only while its screen is focused: one camera preview can be active at a time. */
+export const CameraPanel = memo(function CameraPanel({
+  onScan,
+}: {
+  onScan: ScanHandler;
+}): ReactElement {
+  const colors = useColors();
+  const access = useCameraAccess();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+  const height = Math.min(
+    MAX_HEIGHT,
+    Math.max(MIN_HEIGHT, useWindowDimensions().height - RESERVED_HEIGHT),
+  );
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  if (access === 'denied') {
+    return (
+      <Banner
+        isLarge
+        tone="warning"
+        icon="videocam-off"
+        text={t('scanner.cameraDenied')}
+        action={{ label: t('scanner.openSettings'), onPress: openSettings }}
+      />
+    );
+  }
+  if (hasFailed) {
+    return (
+      <Banner
+        isLarge
+        tone="warning"
+        icon="videocam-off"
+        text={t('scanner.cameraFailed')}
+        action={{ label: t('common.retry'), onPress: () => setHasFailed(false) }}
+      />
+    );
+  }
+  return (
+    <View style={[styles.viewfinder, { height, backgroundColor: colors.viewfinder }]}>
+      {access === 'granted' && (
+        <CameraView
+          style={StyleSheet.absoluteFill}
+          facing="back"
+          enableTorch={isTorchOn}
+          barcodeScannerSettings={SCANNER_SETTINGS}
+          // On Android `data` is a display value, which can differ from the encoded text.
+          onBarcodeScanned={({ raw, data }) => onScan(raw || data, 'camera')}
+          onMountError={() => setHasFailed(true)}
+        />
+      )}
+      <View style={[styles.guide, { borderColor: colors.onHeader }]} />
+      <View style={styles.torch}>
+        <IconButton
+          isLarge
+          icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
+          color="onHeader"
+          background="scrim"
+          label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
+          onPress={() => setIsTorchOn(!isTorchOn)}
+        />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  viewfinder: {
+    borderRadius: radii.card,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  guide: { width: '50%', height: '60%', borderWidth: 2, borderRadius: radii.tile, opacity: 0.7 },
+  torch: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+});

@@ -1,0 +1,7 @@
+export const EMAIL_INPUT_PROPS = {
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
+export const PHONE_INPUT_PROPS = { inputMode: 'tel', autoComplete: 'tel' } as const;
