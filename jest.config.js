@@ -4,6 +4,8 @@ process.env.TZ = 'America/Los_Angeles';
 const nodeTransform = require('./test/support/node-transform');
 
 module.exports = {
+  // The first render of a run also compiles React Native.
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'node',
@@ -18,6 +20,7 @@ module.exports = {
       testMatch: ['**/*.test.ts?(x)'],
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/mobile/$1' },
       setupFilesAfterEnv: ['<rootDir>/test/support/mobile-setup.ts'],
+      transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
         'node_modules/(?!(@?react-native|@?expo|@shopify|@formatjs|@?firebase|standard-navigation))',
       ],

@@ -11,8 +11,8 @@ export function useCameraAccess(): 'pending' | 'granted' | 'denied' {
 
   useEffect(() => {
     async function askIfPossible(): Promise<void> {
-      const { status } = await getPermission();
-      if (status === 'undetermined') await requestPermission();
+      const { granted, canAskAgain } = await getPermission();
+      if (!granted && canAskAgain) await requestPermission();
     }
     void askIfPossible()
       .catch(logBackgroundError)

@@ -49,7 +49,6 @@ export function useLineEditing(updateLines: UpdateLines): LineEditing {
           return upsertLine(lines, savedLine);
         });
       } catch (error) {
-        playHaptic('error');
         showErrorToast(error);
         return undefined;
       }

@@ -54,12 +54,15 @@ export function useNoteEditor(
   function countProduct(
     product: ProductSummary,
     outcomeIfOrdered: 'matched' | 'created' = 'matched',
-  ): void {
-    setSheet(null);
+  ): boolean {
+    if (!editing.actions.addProduct(product, order)) {
+      reportOutcome('overLimit');
+      return false;
+    }
     const isUnordered = order?.lines.every(({ productId }) => productId !== product.id);
-    if (editing.actions.addProduct(product, order))
-      reportOutcome(isUnordered ? 'notOrdered' : outcomeIfOrdered, product);
-    else reportOutcome('notCounted');
+    reportOutcome(isUnordered ? 'notOrdered' : outcomeIfOrdered, product);
+    setSheet(null);
+    return true;
   }
 
   const handleScan = useScanner((event) => {
@@ -85,15 +88,15 @@ export function useNoteEditor(
     pickProduct: countProduct,
     createProduct(fields) {
       const productId = randomUUID();
-      enqueueCall({ name: 'saveProduct', payload: { ...fields, productId, createOnly: true } });
-      countProduct(
-        { ...fields, id: productId, stock: 0, archived: false, wasReceived: false },
-        fields.barcode ? 'created' : 'matched',
-      );
+      const product = { ...fields, id: productId, stock: 0, archived: false, wasReceived: false };
+      if (countProduct(product, fields.barcode ? 'created' : 'matched')) {
+        enqueueCall({ name: 'saveProduct', payload: { ...fields, productId, createOnly: true } });
+      }
     },
     assignBarcode(product, barcode) {
-      enqueueCall({ name: 'assignBarcode', payload: { productId: product.id, barcode } });
-      countProduct(product, 'created');
+      if (countProduct(product, 'created')) {
+        enqueueCall({ name: 'assignBarcode', payload: { productId: product.id, barcode } });
+      }
     },
     restoreProduct(product) {
       restoration.mutate(

@@ -13,6 +13,7 @@ const HAPTIC_PATTERNS_BY_OUTCOME = {
   archived: 'error',
   notCounted: 'error',
   tooLong: 'error',
+  overLimit: 'error',
 } satisfies Record<string, HapticPattern>;
 
 export type ScanOutcome = keyof typeof HAPTIC_PATTERNS_BY_OUTCOME;

@@ -21,24 +21,22 @@ const TIMEOUTS_MS: Partial<Record<CallableName, number>> = {
   deleteTeam: 120_000,
 };
 
-/** Set when the server rejects a token that the device's clock still considers valid. */
-let isTokenRejected = false;
-
 function convertError(error: unknown): unknown {
   if (error instanceof FunctionsError) {
     const { code, ...details } = (error.details ?? {}) as RefusalDetails;
-    if (error.code === 'functions/unauthenticated') isTokenRejected = true;
     if (isRefusalCode(code)) return new RefusalError(code, error.message, details);
   }
   return error instanceof FirebaseError ? new NetworkError(error.message) : error;
 }
 
 /** If its own refresh fails, the SDK sends the call without a token. This throws instead. */
-async function refreshIdToken(expectedUserId: string | undefined): Promise<void> {
+async function refreshIdToken(
+  expectedUserId: string | undefined,
+  forceRefresh: boolean,
+): Promise<void> {
   const { auth } = getAppRuntime();
   await auth.authStateReady();
-  await auth.currentUser?.getIdToken(isTokenRejected);
-  isTokenRejected = false;
+  await auth.currentUser?.getIdToken(forceRefresh);
   if (expectedUserId !== undefined && auth.currentUser?.uid !== expectedUserId) {
     throw new RefusalError('signed_out', `User ${expectedUserId} is no longer signed in`);
   }
@@ -51,14 +49,27 @@ export async function callFunction<Name extends CallableName>(
   expectedUserId?: string,
 ): Promise<CallableReply<Name>> {
   const timeout = TIMEOUTS_MS[name] ?? DEFAULT_TIMEOUT_MS;
+  const callable = httpsCallable<CallablePayload<Name>, CallableReply<Name>>(
+    getAppRuntime().functions,
+    name,
+    { timeout },
+  );
+  async function sendRequest({
+    forceRefresh,
+  }: {
+    forceRefresh: boolean;
+  }): Promise<CallableReply<Name>> {
+    await applyTimeout(refreshIdToken(expectedUserId, forceRefresh), DEFAULT_TIMEOUT_MS);
+    return (await callable(payload)).data;
+  }
   try {
-    await applyTimeout(refreshIdToken(expectedUserId), DEFAULT_TIMEOUT_MS);
-    const sendRequest = httpsCallable<CallablePayload<Name>, CallableReply<Name>>(
-      getAppRuntime().functions,
-      name,
-      { timeout },
-    );
-    return (await sendRequest(payload)).data;
+    return await sendRequest({ forceRefresh: false }).catch((error: unknown) => {
+      // The server can reject a token that the device's clock still considers valid.
+      const isTokenRejected =
+        error instanceof FunctionsError && error.code === 'functions/unauthenticated';
+      if (!isTokenRejected) throw error;
+      return sendRequest({ forceRefresh: true });
+    });
   } catch (error) {
     throw convertError(error);
   }

@@ -152,12 +152,16 @@ export function watchRecord<Name extends CollectionName>(
   name: Name,
   id: string,
   onRecord: (record: CollectionRecords[Name] | null) => void,
+  onDenied?: () => void,
 ): Unsubscribe {
   const reportSnapshot = (snapshot: DocumentSnapshot): void => {
     if (!snapshot.metadata.fromCache) onRecord(decodeRecord(snapshot));
   };
   return keepSubscribed((onError) =>
-    onSnapshot(getDocumentRef(teamId, name, id), LISTEN_OPTIONS, reportSnapshot, onError),
+    onSnapshot(getDocumentRef(teamId, name, id), LISTEN_OPTIONS, reportSnapshot, () => {
+      onError();
+      onDenied?.();
+    }),
   );
 }
 

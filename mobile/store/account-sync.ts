@@ -37,7 +37,11 @@ function publishAccount(account: Account): void {
   enqueueTransition(() => applyAccount(account)).catch(logBackgroundError);
 }
 
-function watchTeamAndMember(userId: string, { teamId, memberId }: Membership): Unsubscribe {
+function watchTeamAndMember(
+  userId: string,
+  { teamId, memberId }: Membership,
+  onDenied: () => void,
+): Unsubscribe {
   let team: Team | null = null;
   let member: Member | null = null;
   // Removal is reported by the membership listener.
@@ -45,25 +49,55 @@ function watchTeamAndMember(userId: string, { teamId, memberId }: Membership): U
     if (team && member?.active) publishAccount({ status: 'member', userId, team, member });
   };
   return combineUnsubscribes(
-    watchRecord(teamId, 'teams', teamId, (record) => {
-      team = record;
-      publishIfLoaded();
-    }),
-    watchRecord(teamId, 'members', memberId, (record) => {
-      member = record;
-      publishIfLoaded();
-    }),
+    watchRecord(
+      teamId,
+      'teams',
+      teamId,
+      (record) => {
+        team = record;
+        publishIfLoaded();
+      },
+      onDenied,
+    ),
+    watchRecord(
+      teamId,
+      'members',
+      memberId,
+      (record) => {
+        member = record;
+        publishIfLoaded();
+      },
+      onDenied,
+    ),
   );
 }
 
 function watchMembership(userId: string): Unsubscribe {
+  let watchedMemberId: string | undefined;
   let unsubscribeFromTeam: Unsubscribe | undefined;
-  const unsubscribe = watchRecord('', 'memberships', userId, (membership) => {
-    unsubscribeFromTeam?.();
-    unsubscribeFromTeam = membership ? watchTeamAndMember(userId, membership) : undefined;
+  let unsubscribeFromMembership: Unsubscribe | undefined;
+
+  function applyMembership(membership: Membership | null): void {
     if (!membership) publishAccount({ status: 'noTeam', userId });
-  });
-  return combineUnsubscribes(unsubscribe, () => unsubscribeFromTeam?.());
+    if (membership?.memberId === watchedMemberId) return;
+    watchedMemberId = membership?.memberId;
+    unsubscribeFromTeam?.();
+    // A denied listener usually means removal, and can delay the stream's next snapshot.
+    unsubscribeFromTeam = membership
+      ? watchTeamAndMember(userId, membership, resubscribeToMembership)
+      : undefined;
+  }
+
+  function resubscribeToMembership(): void {
+    unsubscribeFromMembership?.();
+    unsubscribeFromMembership = watchRecord('', 'memberships', userId, applyMembership);
+  }
+
+  resubscribeToMembership();
+  return () => {
+    unsubscribeFromMembership?.();
+    unsubscribeFromTeam?.();
+  };
 }
 
 /** Starts from the stored account, because Firebase Auth can wait 60 s on a stalled network. */

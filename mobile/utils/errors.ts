@@ -1,3 +1,5 @@
+import { RefusalError } from '@tallybay/domain';
+
 /** The request got no reply. It may or may not have reached the server. */
 export class NetworkError extends Error {
   override name = 'NetworkError';
@@ -7,7 +9,8 @@ export class TimeoutError extends NetworkError {
   override name = 'TimeoutError';
 }
 
-/** For background work that is retried. A network failure there is expected and is not logged. */
+/** For background work that is retried. Network failures and refusals are expected there. */
 export function logBackgroundError(error: unknown): void {
-  if (!(error instanceof NetworkError)) console.warn('Background task failed', error);
+  if (!(error instanceof NetworkError || error instanceof RefusalError))
+    console.warn('Background task failed', error);
 }

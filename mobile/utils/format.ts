@@ -29,7 +29,9 @@ export function formatSignedNumber(value: number): string {
 }
 
 export function formatUnitQuantity(quantity: number, unit: Unit | undefined): string {
-  return unit ? `${formatNumber(quantity)}\u00a0${t(`units.${unit}`)}` : formatNumber(quantity);
+  return unit
+    ? `${formatNumber(quantity)}\u00a0${t(`units.${unit}`, { count: quantity })}`
+    : formatNumber(quantity);
 }
 
 export function formatDuration(durationMs: number): string {

@@ -12,3 +12,5 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
+beforeEach(() => jest.requireActual('../../mobile/config/i18n').initializeI18n('en'));

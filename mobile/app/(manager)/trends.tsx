@@ -1,5 +1,6 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import { t } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { DailyChart } from '@/components/screens/figures/DailyChart';
 import { SupplierComparison } from '@/components/screens/figures/SupplierComparison';
@@ -8,14 +9,14 @@ import { Chips, DetailHeader, Screen } from '@/components/ui';
 const VIEWS = ['byDay', 'bySupplier'] as const;
 
 export default function TrendsRoute(): ReactElement {
-  const [view, setView] = useState<(typeof VIEWS)[number]>('byDay');
+  const view = useLocalSearchParams().view === 'bySupplier' ? 'bySupplier' : 'byDay';
   const viewChips = (
     <Chips
       label={t('figures.trends')}
       options={VIEWS}
       getOptionLabel={(option) => t(`figures.${option}`)}
       selected={view}
-      onPress={setView}
+      onPress={(option) => router.setParams({ view: option })}
     />
   );
   return (

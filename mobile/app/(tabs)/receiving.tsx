@@ -8,7 +8,7 @@ import { Shortcuts } from '@/components/screens/dashboard/Shortcuts';
 import { ExpectedOrders } from '@/components/screens/receiving/ExpectedOrders';
 import { DraftRow, NoteRow } from '@/components/screens/receiving/NoteRows';
 import { SyncNotices } from '@/components/screens/system/SyncNotices';
-import { Button, Chips, PagedList, Screen, SectionTitle, TabHeader } from '@/components/ui';
+import { Button, FilterChips, PagedList, Screen, SectionTitle, TabHeader } from '@/components/ui';
 import { useHasAccess, useMemberAccount } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useReceivingList } from '@/hooks/useReceivingList';
@@ -44,11 +44,10 @@ export default function ReceivingRoute(): ReactElement {
               label={t('receiving.newNote')}
               onPress={() => router.navigate('/notes/new')}
             />
-            {isManager && <Shortcuts />}
             <ExpectedOrders />
+            {isManager && <Shortcuts />}
             <SectionTitle title={t('receiving.notes')} />
-            <Chips
-              label={t('common.status')}
+            <FilterChips
               options={NOTE_FILTERS}
               getOptionLabel={(option) => t(`receiving.filters.${option}`)}
               selected={filter}

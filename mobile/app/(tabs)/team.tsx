@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 
 import { MemberRow } from '@/components/screens/team/MemberRow';
-import { Button, Chips, PagedList, Screen, SearchField, TabHeader } from '@/components/ui';
+import { Button, FilterChips, PagedList, Screen, SearchField, TabHeader } from '@/components/ui';
 import { useMemberAccount } from '@/hooks/useAccount';
 import { useTeamList } from '@/hooks/useTeamList';
 
@@ -27,8 +27,7 @@ export default function TeamRoute(): ReactElement {
               onPress={() => router.navigate('/invites')}
             />
             <SearchField label={t('team.search')} value={searchText} onChangeText={setSearchText} />
-            <Chips
-              label={t('common.status')}
+            <FilterChips
               options={STATUS_FILTERS}
               getOptionLabel={(option) => t(`team.statuses.${option}`)}
               selected={status}

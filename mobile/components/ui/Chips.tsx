@@ -1,5 +1,6 @@
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useColors } from '@/styles/colors';
 import { cardShadow, radii, sizes, spacing } from '@/styles/tokens';
@@ -57,6 +58,23 @@ export function Chips<Value extends string | number>({
   );
 }
 
+/** A list's filter, on one line that scrolls sideways if it does not fit. */
+export function FilterChips<Value extends string>(
+  props: Omit<ChipsProps<Value>, 'label'>,
+): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.filterScroll}
+      contentContainerStyle={styles.filterContent}
+    >
+      <Chips label={t('common.status')} {...props} />
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
   chip: {
     minHeight: sizes.target,
@@ -67,5 +85,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     ...cardShadow,
   },
+  filterScroll: { marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+  filterContent: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   large: { minHeight: sizes.largeTarget, flexGrow: 1 },
 });

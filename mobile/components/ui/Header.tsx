@@ -86,7 +86,7 @@ export function DetailHeader({ title, subtitle, actions }: HeaderProps): ReactEl
             {title}
           </Text>
           {subtitle ? (
-            <Text size="caption" color="onHeader" numberOfLines={2}>
+            <Text size="caption" color="onHeader" numberOfLines={1}>
               {subtitle}
             </Text>
           ) : null}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Tone } from '@/styles/colors';
 import { fontSizes, radii, sizes, spacing } from '@/styles/tokens';
@@ -10,12 +10,14 @@ import { Icon, IconTile, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
+const MIN_WIDTH_FOR_TRAILING_STATUS = 360;
+
 interface ListRowProps {
   title: string;
   detail?: string;
   /** A number. It moves below the title when both do not fit. */
   value?: string;
-  /** Shown beside the title, in place of a value. */
+  /** Shown at the row's end, or with `badges` on a narrow screen. */
   status?: BadgeProps;
   badges?: (BadgeProps | false)[];
   icon?: IconName;
@@ -39,7 +41,11 @@ export function ListRow({
   onPress,
   trailingIcon = onPress && !value && !status ? 'chevron-forward' : null,
 }: ListRowProps): ReactElement {
-  const visibleBadges = badges.filter((badge) => badge !== false);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_STATUS;
+  const visibleBadges = [isNarrow && (status ?? false), ...badges].filter(
+    (badge) => badge !== false,
+  );
   return (
     <Card onPress={onPress} style={styles.row}>
       {icon ? <IconTile name={icon} tone={tone} /> : leading}
@@ -53,7 +59,6 @@ export function ListRow({
               {value}
             </Text>
           ) : null}
-          {status && <Badge {...status} />}
         </Row>
         {detail ? (
           <Text size="detail" color="muted">
@@ -68,6 +73,7 @@ export function ListRow({
           </Row>
         )}
       </Column>
+      {status && !isNarrow && <Badge {...status} />}
       {trailing}
       {trailingIcon && <Icon name={trailingIcon} size={fontSizes.large} />}
     </Card>

@@ -10,6 +10,7 @@ import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Column } from './Layout';
 import { LoadPlaceholder, StaleBanner } from './LoadStates';
 import { Skeleton } from './Motion';
+import { SCROLL_VIEW_PROPS } from './Screen';
 
 interface PagedListProps<Item> {
   source: ListSource<Item>;
@@ -60,14 +61,21 @@ export function PagedList<Item extends { id: string }>({
       }
       ListFooterComponent={
         <Column gap="sm" style={[styles.item, { paddingBottom }]}>
-          {loadMore && (source.error ? <StaleBanner source={source} /> : <Skeleton rowCount={1} />)}
+          {loadMore &&
+            (source.error ? (
+              <StaleBanner source={source} />
+            ) : (
+              <View testID="next-page">
+                <Skeleton rowCount={1} />
+              </View>
+            ))}
           {footer}
         </Column>
       }
       onEndReached={loadMore}
       onRefresh={refresh && refreshByPull}
       refreshing={isRefreshing}
-      keyboardShouldPersistTaps="handled"
+      {...SCROLL_VIEW_PROPS}
       // New rows appear at the top, and must not be scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
     />

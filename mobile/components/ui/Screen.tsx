@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,12 @@ import { useColors } from '@/styles/colors';
 import { centeredColumn, sizes, spacing } from '@/styles/tokens';
 
 import { FadeIn } from './Motion';
+
+export const SCROLL_VIEW_PROPS = {
+  keyboardShouldPersistTaps: 'handled',
+  // In a browser, only a focusable region can be scrolled with the keyboard.
+  tabIndex: Platform.OS === 'web' ? 0 : undefined,
+} as const;
 
 interface ScreenProps {
   header?: ReactNode;
@@ -45,10 +51,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
 export function ScrollBody({ children }: { children: ReactNode }): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={sizes.button + spacing.xxxl}
-      keyboardShouldPersistTaps="handled"
-    >
+    <KeyboardAwareScrollView bottomOffset={sizes.button + spacing.xxxl} {...SCROLL_VIEW_PROPS}>
       <FadeIn style={[styles.scrollContent, { paddingBottom }]}>{children}</FadeIn>
     </KeyboardAwareScrollView>
   );

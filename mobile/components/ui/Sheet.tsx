@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     marginTop: spacing.sm,
   },
-  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.xs },
   title: { flex: 1 },
   question: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   body: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, gap: spacing.md },

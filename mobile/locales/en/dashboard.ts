@@ -19,7 +19,7 @@ export const dashboardStrings = {
     },
     stockUnits: 'Stock units',
     stockValue: 'Stock value',
-    stockCaption: 'Stock × catalogue price, archive included. Receipts only.',
+    stockCaption: 'Receipts only, at catalogue prices',
     trends: 'By day and by supplier',
   },
   figures: {

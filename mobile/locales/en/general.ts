@@ -39,6 +39,7 @@ export const generalStrings = {
     kg: 'kg',
     l: 'l',
     box: 'box',
+    box_other: 'boxes',
   },
   system: {
     crashTitle: 'Something went wrong',

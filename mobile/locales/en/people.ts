@@ -45,7 +45,7 @@ export const peopleStrings = {
     lateEndTap: 'End was tapped after 16 hours: {{time}}',
     corrections: {
       added: 'Added by {{name}}: {{reason}}',
-      changed: 'Corrected by {{name}} from {{previous}}: {{reason}}',
+      changed: 'Corrected by {{name}}: {{reason}} (was {{previous}})',
       voided: 'Voided by {{name}}: {{reason}}',
     },
   },

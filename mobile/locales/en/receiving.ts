@@ -37,6 +37,7 @@ export const receivingStrings = {
       unknown: 'Unknown code: not counted yet.',
       archived: 'Not counted: “{{name}}” is archived. A manager can restore it.',
       notCounted: 'That scan wasn’t counted. Finish here, then scan it again.',
+      overLimit: 'Not counted: this note is at its limit. Start another note.',
       tooLong: 'Not counted: a code can have at most {{limit}} characters.',
     },
   },

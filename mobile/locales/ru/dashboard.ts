@@ -19,7 +19,7 @@ export const dashboardStrings = {
     },
     stockUnits: 'Единиц на складе',
     stockValue: 'Стоимость запаса',
-    stockCaption: 'Остаток × цена каталога, с архивом. Только приход.',
+    stockCaption: 'Только приход, по ценам каталога',
     trends: 'По дням и поставщикам',
   },
   figures: {

@@ -44,7 +44,7 @@ export const peopleStrings = {
     lateEndTap: 'Конец отмечен спустя более 16 часов: {{time}}',
     corrections: {
       added: 'Добавлена ({{name}}): {{reason}}',
-      changed: 'Исправлена ({{name}}), было {{previous}}: {{reason}}',
+      changed: 'Исправлена ({{name}}): {{reason}} (было {{previous}})',
       voided: 'Аннулирована ({{name}}): {{reason}}',
     },
   },

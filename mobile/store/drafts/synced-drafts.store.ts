@@ -1,6 +1,7 @@
 import type { Note } from '@tallybay/domain';
 import { create } from 'zustand';
 
+import { queryClient } from '@/config/query-client';
 import { watchRecord } from '@/services/firestore.service';
 import type { Unsubscribe } from '@/utils/async';
 
@@ -45,13 +46,15 @@ export function setSyncedDraft(noteId: string, draft: SyncedDraft | null): void 
 
 /** Keeps a newer draft, and drops the copy of a note that was posted or discarded. */
 export function applyServerNote(noteId: string, note: Note | null): void {
+  const knownDraft = useSyncedDraftsStore.getState().drafts.get(noteId);
   if (note?.status !== 'draft') {
+    // A loaded list still has the draft's row.
+    if (knownDraft) void queryClient.invalidateQueries();
     setSyncedDraft(noteId, null);
     return;
   }
   const { id, revision, version, createdBy, createdAt } = note;
-  const knownVersion = useSyncedDraftsStore.getState().drafts.get(noteId)?.version ?? 0;
-  if (version > knownVersion)
+  if (version > (knownDraft?.version ?? 0))
     setSyncedDraft(noteId, {
       ...pickDraftContent(note),
       id,

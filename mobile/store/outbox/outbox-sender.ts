@@ -1,6 +1,7 @@
 import { RefusalError, isFinalRefusal } from '@tallybay/domain';
 import { onlineManager } from '@tanstack/react-query';
 
+import { queryClient } from '@/config/query-client';
 import { callFunction } from '@/services/callable.service';
 import { subscribeToRetryTriggers } from '@/services/connectivity.service';
 import { combineUnsubscribes, type Unsubscribe } from '@/utils/async';
@@ -35,6 +36,7 @@ const inFlightSends = new Map<string, Promise<void>>();
 /** Fetches what the screen needs once the entry is gone. A failure here retries the entry. */
 async function loadServerState(entry: OutboxEntry, refusal: Refusal | null): Promise<void> {
   if (entry.name === 'syncShiftTap' && !refusal) await loadTapResult(entry.payload);
+  if (entry.name === 'discardDraft') await queryClient.invalidateQueries();
   if (entry.name === 'saveProduct' || entry.name === 'assignBarcode') {
     const productId = refusal ? refusal.details.productId : entry.payload.productId;
     if (productId) await productReplica.fetchById(productId);
@@ -109,6 +111,7 @@ function startLane(lane: OutboxLane): Unsubscribe {
     );
 
   async function drainLane(): Promise<void> {
+    if (sendTimer !== undefined) return;
     isRerunRequested = isDraining;
     if (isDraining) return;
     isDraining = true;
@@ -131,7 +134,10 @@ function startLane(lane: OutboxLane): Unsubscribe {
     );
     if (!hasNewWork || !onlineManager.isOnline()) return;
     clearTimeout(sendTimer);
-    sendTimer = setTimeout(drainLane, SEND_DELAYS_MS[lane]);
+    sendTimer = setTimeout(() => {
+      sendTimer = undefined;
+      void drainLane();
+    }, SEND_DELAYS_MS[lane]);
   });
   void drainLane();
   return combineUnsubscribes(unsubscribeFromOutbox, subscribeToRetryTriggers(drainLane), () =>

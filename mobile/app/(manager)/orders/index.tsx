@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 
 import { OrderRow } from '@/components/screens/orders/OrderRow';
-import { Button, Chips, DetailHeader, PagedList, Screen } from '@/components/ui';
+import { Button, FilterChips, DetailHeader, PagedList, Screen } from '@/components/ui';
 import { usePagedRecords } from '@/hooks/queries/useTeamQuery';
 
 const FILTERS = ['all', ...ORDER_STATUSES] as const;
@@ -31,8 +31,7 @@ export default function OrdersRoute(): ReactElement {
               label={t('orders.new')}
               onPress={() => router.navigate('/orders/new')}
             />
-            <Chips
-              label={t('common.status')}
+            <FilterChips
               options={FILTERS}
               getOptionLabel={(option) => t(`orders.statuses.${option}`)}
               selected={filter}

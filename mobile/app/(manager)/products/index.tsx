@@ -8,7 +8,7 @@ import { ProductSheet } from '@/components/screens/catalogue/ProductEditor';
 import { ProductRow } from '@/components/screens/catalogue/ProductRow';
 import {
   Button,
-  Chips,
+  FilterChips,
   DetailHeader,
   PagedList,
   Screen,
@@ -54,8 +54,7 @@ export default function CatalogueRoute(): ReactElement {
               value={searchText}
               onChangeText={setSearchText}
             />
-            <Chips
-              label={t('common.status')}
+            <FilterChips
               options={FILTERS}
               getOptionLabel={(option) => t(`catalogue.filters.${option}`)}
               selected={filter}

@@ -71,7 +71,10 @@ export function LineList({
       <PagedList
         ref={listRef}
         source={{ data: otherLines }}
-        renderItem={(line) => <LineRow line={line} actions={actions} {...lineProps} />}
+        // Without the key, a recycled row would inherit an open swipe.
+        renderItem={(line) => (
+          <LineRow key={line.id} line={line} actions={actions} {...lineProps} />
+        )}
         empty={null}
         header={
           <>

@@ -40,20 +40,14 @@ export const LineRow = memo(function LineRow({
   const product = useProduct(line.productId);
   const remark = getRemark?.(line.productId);
   // A swipe with a mouse also ends in a press.
-  const swipedLineId = useRef<string | null>(null);
+  const isSwiping = useRef(false);
   return (
     <Swipeable
-      // Without a key, a recycled row would inherit an open swipe.
-      key={line.id}
-      testID="line"
       rightThreshold={DELETE_SWIPE_DISTANCE}
       renderRightActions={() => <DeleteBackground />}
-      onSwipeableOpenStartDrag={() => (swipedLineId.current = line.id)}
-      onSwipeableClose={() => (swipedLineId.current = null)}
-      onSwipeableOpen={() => {
-        swipedLineId.current = null;
-        actions.removeLine(line);
-      }}
+      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableClose={() => (isSwiping.current = false)}
+      onSwipeableOpen={() => actions.removeLine(line)}
     >
       <ListRow
         title={product?.name ?? t('lines.unknownProduct')}
@@ -63,7 +57,7 @@ export const LineRow = memo(function LineRow({
           remark?.isWarning === false && remark.text,
         )}
         badges={remark?.isWarning ? [{ label: remark.text, tone: 'warning' }] : []}
-        onPress={() => swipedLineId.current !== line.id && onOpenLine(line, 'qty')}
+        onPress={() => !isSwiping.current && onOpenLine(line, 'qty')}
       />
     </Swipeable>
   );

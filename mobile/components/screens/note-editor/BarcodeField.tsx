@@ -52,6 +52,8 @@ export function BarcodeField({ isActive, onSubmit }: BarcodeFieldProps): ReactEl
       performance.now() - buffer.current.lastKeyTimeMs < SCANNER_KEY_INTERVAL_MS;
     if (isActive && isTabTerminated) submitText();
     else setIsTyping(false);
+    // A tap on the list blurs the field. In a browser, refocusing would trap keyboard navigation.
+    if (isActive && !isTyping && Platform.OS !== 'web') inputRef.current?.focus();
   }
 
   return (

@@ -11,7 +11,7 @@ import { Banner, IconButton } from '@/components/ui';
 import { useCameraAccess } from '@/hooks/useCameraAccess';
 import type { ScanHandler } from '@/hooks/useScanner';
 import { useColors } from '@/styles/colors';
-import { radii, spacing } from '@/styles/tokens';
+import { radii, sizes, spacing } from '@/styles/tokens';
 import { showFailureToast } from '@/utils/feedback';
 
 const SCANNER_SETTINGS: BarcodeSettings = {
@@ -78,7 +78,15 @@ export const CameraPanel = memo(function CameraPanel({
           onMountError={() => setHasFailed(true)}
         />
       )}
-      <View style={[styles.guide, { borderColor: colors.onHeader }]} />
+      <View
+        style={[
+          styles.guide,
+          {
+            borderColor: colors.onHeader,
+            boxShadow: `0 0 0 ${sizes.contentWidth}px ${colors.scrim}`,
+          },
+        ]}
+      />
       <View style={styles.torch}>
         <IconButton
           isLarge
@@ -100,6 +108,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  guide: { width: '50%', height: '60%', borderWidth: 2, borderRadius: radii.tile, opacity: 0.7 },
+  guide: { width: '50%', height: '60%', borderWidth: 2, borderRadius: radii.tile },
   torch: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 });

@@ -21,6 +21,7 @@ const OUTCOME_STYLES: Record<ScanOutcome, Pick<BannerProps, 'tone' | 'icon'>> = 
   archived: { tone: 'danger', icon: 'archive' },
   notCounted: { tone: 'danger' },
   tooLong: { tone: 'danger' },
+  overLimit: { tone: 'danger' },
 };
 
 interface ScannerSectionProps {

@@ -93,13 +93,20 @@ export function NotePage({
     />
   );
   return (
-    <Screen header={header} footer={<LinesTotal lines={note.lines} />}>
+    <Screen
+      header={header}
+      footer={
+        <>
+          <LinesTotal lines={note.lines} />
+          {postedNote && <NoteActions note={postedNote} />}
+        </>
+      }
+    >
       <PagedList
         source={{ ...source, data: listPageItems(note) }}
         renderItem={renderItem}
         empty={null}
         header={<NoteFacts note={note} />}
-        footer={postedNote && <NoteActions note={postedNote} />}
       />
     </Screen>
   );

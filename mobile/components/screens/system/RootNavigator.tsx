@@ -18,7 +18,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Protected guard={status === 'signedOut'}>
         <Stack.Screen name="(auth)" />
       </Stack.Protected>
-      <Stack.Protected guard={status === 'noTeam'}>
+      <Stack.Protected guard={status === 'loading' || status === 'noTeam'}>
         <Stack.Screen name="create-team" />
         <Stack.Screen name="join-team" />
       </Stack.Protected>
