@@ -70,9 +70,20 @@ export async function startNote(page) {
   await pressButton(page, 'Volga Grocery');
 }
 
-export function waitUntilStored(page, text) {
+/** First waits until storage contains `requiredText`, by default the usual test product. */
+export async function goOffline(page, requiredText = 'Buckwheat') {
+  await waitUntilStored(page, requiredText);
+  await page.context().setOffline(true);
+}
+
+export function goOnline(page) {
+  return page.context().setOffline(false);
+}
+
+export function waitUntilStored(page, text, options = {}) {
   return page.waitForFunction(
     (expected) => Object.values(localStorage).some((value) => value.includes(expected)),
     text,
+    { polling: 200, ...options },
   );
 }

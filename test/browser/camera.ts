@@ -2,6 +2,7 @@ import bwipjs from 'bwip-js';
 
 /** Runs in the page. Replaces the camera with a canvas that shows `window.cameraImage`. */
 export function installCanvasCamera() {
+  if (!window.isSecureContext) return;
   navigator.mediaDevices.getUserMedia = async () => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 480, height: 240 });
     const stream = canvas.captureStream();

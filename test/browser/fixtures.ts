@@ -3,9 +3,9 @@ import path from 'node:path';
 
 import { test as baseTest, expect } from '@playwright/test';
 
+import { installCanvasCamera } from './camera';
 import { LOOPBACK_HOST } from '../../dev/emulators/settings';
 import { TEST_PASSWORD, emulatorPorts } from '../support/server';
-import { installCanvasCamera } from './camera';
 
 /** No server listens here. Requests are answered from disk, like a bundle installed on a phone. */
 export const APP_ORIGIN = `http://${LOOPBACK_HOST}:19999`;
@@ -35,7 +35,7 @@ export async function signIn(page, member) {
   await expect(page.getByRole('tablist')).toBeVisible();
 }
 
-async function createPhoneContext(browser, { hasCamera = true, ...options }) {
+async function createPhoneContext(browser, { hasCamera = true, clockTime, ...options }) {
   const context = await browser.newContext({
     baseURL: APP_ORIGIN,
     viewport: { width: 390, height: 844 },
@@ -46,6 +46,7 @@ async function createPhoneContext(browser, { hasCamera = true, ...options }) {
     ...options,
   });
   await context.grantPermissions(['local-network-access', ...(hasCamera ? ['camera'] : [])]);
+  if (clockTime) await context.clock.install({ time: clockTime });
   if (hasCamera) await context.addInitScript(installCanvasCamera);
   await context.addInitScript((ports) => (window.testEmulatorPorts = ports), emulatorPorts);
   await context.route(
@@ -57,7 +58,7 @@ async function createPhoneContext(browser, { hasCamera = true, ...options }) {
 }
 
 export const test = baseTest.extend({
-  /** `openPhone(member?, { path, ...contextOptions })` opens the app on a new device. */
+  /** Opens the app on a new device: `openPhone(member?, { path, clockTime, hasCamera, … })`. */
   async openPhone({ browser }, provideFixture) {
     const contexts = [];
     const errors = [];

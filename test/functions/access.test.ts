@@ -1,8 +1,8 @@
 import { CALLABLE_NAMES } from '@tallybay/domain';
 
-import { createCallableFixture } from '../support/callable-fixture';
+import { createCallablePayloads } from '../support/callable-fixture';
 import { expectRefusal } from '../support/expect-refusal';
-import { addMember, createTeam, createUser } from '../support/factories';
+import { addMember, createTeam, createUser, createWarehouse } from '../support/factories';
 import { createCaller, dumpTeam } from '../support/server';
 
 const NON_MEMBERS = ['signedOut', 'noTeam', 'formerMember'];
@@ -53,7 +53,8 @@ const AUTHENTICATED_CALLABLES = CALLABLE_NAMES.filter((name) => REFUSED_CALLERS[
 
 let team, payloads, callers, initialDocuments;
 beforeAll(async () => {
-  ({ team, payloads } = await createCallableFixture());
+  team = await createWarehouse();
+  ({ payloads } = await createCallablePayloads(team));
   callers = {
     signedOut: { call: createCaller(undefined) },
     noTeam: await createUser(),

@@ -1,7 +1,8 @@
 import { CALLABLE_NAMES, RefusalError } from '@tallybay/domain';
 import * as fc from 'fast-check';
 
-import { createCallableFixture } from '../support/callable-fixture';
+import { createCallablePayloads } from '../support/callable-fixture';
+import { createWarehouse } from '../support/factories';
 
 const BOUNDARY_VALUES = [
   ...[undefined, null, true, [], {}, [null], [[1]], 0, -1, 1e-9, 1e308, NaN],
@@ -34,7 +35,8 @@ function listMutations(value, replacements) {
 }
 
 test.each(CALLABLE_NAMES)('%s answers malformed payloads with refusals only', async (name) => {
-  const { team, payloads } = await createCallableFixture();
+  const team = await createWarehouse();
+  const { payloads } = await createCallablePayloads(team);
   const randomValues = fc.sample(fc.jsonValue({ maxDepth: 2 }), { seed: 42, numRuns: 10 });
   const errors = [];
   for (const payload of listMutations(payloads[name], [...BOUNDARY_VALUES, ...randomValues])) {

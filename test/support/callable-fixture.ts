@@ -8,14 +8,12 @@ import {
   createOrder,
   createPostedNote,
   createProduct,
-  createWarehouse,
   recordShift,
 } from './factories';
 import { listDocuments } from './server';
 
-/** Creates a team, and for every callable a valid payload that refers to the team's records. */
-export async function createCallableFixture() {
-  const team = await createWarehouse();
+/** Adds records to a warehouse team, and returns for every callable a valid payload that uses them. */
+export async function createCallablePayloads(team) {
   const subject = await addMember(team);
   const { memberId } = subject;
   await recordShift(subject, '2026-06-01 09:00', '2026-06-01 17:00');
@@ -59,8 +57,8 @@ export async function createCallableFixture() {
     voidShift: { shiftId, memberId, reason: 'Reason' },
     saveDayOff: { memberId, date: '2026-06-02', note: 'Note' },
     deleteDayOff: { memberId, date: '2026-06-02' },
-    saveProduct: { ...product, name: 'Rice', barcode: '417', archived: false },
-    assignBarcode: { productId: product.productId, barcode: '418' },
+    saveProduct: { ...product, name: 'Rice', barcode: randomUUID(), archived: false },
+    assignBarcode: { productId: product.productId, barcode: randomUUID() },
     saveSupplier: { supplierId: team.supplierId, name: 'Ural Packaging', taxId: '1', phone: '1' },
     saveOrder: order,
     setOrderClosedShort: { orderId: order.orderId, isClosedShort: true },
@@ -74,5 +72,5 @@ export async function createCallableFixture() {
     postNote: { noteId: draft.noteId, revision: draft.revision, comment: 'Comment' },
     cancelNote: { noteId: postedNote.noteId, reason: 'Reason' },
   };
-  return { team, payloads };
+  return { payloads, subject };
 }
