@@ -1,6 +1,6 @@
 import { CALLABLE_NAMES } from '@tallybay/domain';
 
-import { createCallablePayloads } from '../support/callable-fixture';
+import { createCallablePayload } from '../support/callable-fixture';
 import { expectRefusal } from '../support/expect-refusal';
 import { addMember, createTeam, createUser, createWarehouse } from '../support/factories';
 import { createCaller, dumpTeam } from '../support/server';
@@ -54,7 +54,8 @@ const AUTHENTICATED_CALLABLES = CALLABLE_NAMES.filter((name) => REFUSED_CALLERS[
 let team, payloads, callers, initialDocuments;
 beforeAll(async () => {
   team = await createWarehouse();
-  ({ payloads } = await createCallablePayloads(team));
+  payloads = {};
+  for (const name of CALLABLE_NAMES) payloads[name] = await createCallablePayload(team, name);
   callers = {
     signedOut: { call: createCaller(undefined) },
     noTeam: await createUser(),

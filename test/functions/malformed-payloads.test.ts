@@ -1,7 +1,7 @@
 import { CALLABLE_NAMES, RefusalError } from '@tallybay/domain';
 import * as fc from 'fast-check';
 
-import { createCallablePayloads } from '../support/callable-fixture';
+import { createCallablePayload } from '../support/callable-fixture';
 import { createWarehouse } from '../support/factories';
 
 const BOUNDARY_VALUES = [
@@ -36,10 +36,10 @@ function listMutations(value, replacements) {
 
 test.each(CALLABLE_NAMES)('%s answers malformed payloads with refusals only', async (name) => {
   const team = await createWarehouse();
-  const { payloads } = await createCallablePayloads(team);
+  const validPayload = await createCallablePayload(team, name);
   const randomValues = fc.sample(fc.jsonValue({ maxDepth: 2 }), { seed: 42, numRuns: 10 });
   const errors = [];
-  for (const payload of listMutations(payloads[name], [...BOUNDARY_VALUES, ...randomValues])) {
+  for (const payload of listMutations(validPayload, [...BOUNDARY_VALUES, ...randomValues])) {
     await team.owner.call(name, payload).catch((error) => errors.push({ payload, error }));
   }
   expect(errors.length).toBeGreaterThan(0);

@@ -102,6 +102,14 @@ test.each(['leaveTeam', 'deleteAccount'])('the owner is refused %s', (name) =>
   expectRefusal(team.owner.call(name, null), 'owner_must_transfer'),
 );
 
+test('a user who moves to another team acts only on the new one', async () => {
+  await member.call('leaveTeam', null);
+  const { teamId } = await member.call('createTeam', { ...TEAM_SETTINGS, memberName: 'Owner' });
+  await sendTap(member, 'start');
+  expect(await listDocuments(team, 'shifts')).toEqual([]);
+  expect(await listDocuments({ id: teamId }, 'shifts')).toHaveLength(1);
+});
+
 test('a user without a team can delete the account', async () => {
   const user = await createUser();
   await user.call('deleteAccount', null);
