@@ -18,7 +18,7 @@ const TIMEOUTS_MS: Partial<Record<CallableName, number>> = {
   postNote: 30_000,
   cancelNote: 30_000,
   updateTeam: 60_000,
-  deleteTeam: 120_000,
+  deleteTeam: 540_000,
 };
 
 function convertError(error: unknown): unknown {

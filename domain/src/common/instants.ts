@@ -14,9 +14,9 @@ function mapLeafValues(
 ): unknown {
   if (Array.isArray(value)) return value.map((item) => mapLeafValues(item, field, mapLeaf));
   if (!isPlainObject(value)) return mapLeaf(value, field);
-  return Object.fromEntries(
-    Object.entries(value).map(([key, item]) => [key, mapLeafValues(item, key, mapLeaf)]),
-  );
+  const mapped = { ...value };
+  for (const key in mapped) mapped[key] = mapLeafValues(mapped[key], key, mapLeaf);
+  return mapped;
 }
 
 /** Both Firestore SDKs store a Date as a Timestamp. */

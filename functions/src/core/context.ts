@@ -8,6 +8,7 @@ import {
   type CallableReply,
   type Instant,
   type Member,
+  type Membership,
   type Team,
 } from '@tallybay/domain';
 
@@ -39,17 +40,34 @@ export type Handler<Name extends CallableName> = (
   context: ContextFor<CallableAccess<Name>>,
 ) => Promise<CallableReply<Name>>;
 
-/** Returns `undefined` if the user is not an active member of any team. */
-export async function findMemberContext(context: UserContext): Promise<MemberContext | undefined> {
+/** Saves a round trip. It only locates the member document, which is always read and checked. */
+const lastMembershipByUser = new Map<string, Membership>();
+
+async function loadMemberContext(
+  context: UserContext,
+  { teamId, memberId }: Membership,
+): Promise<MemberContext | undefined> {
   const { db, userId } = context;
-  const membership = await readRecord(db, getRootRef(db, 'memberships', userId));
-  if (!membership) return undefined;
-  const { teamId, memberId } = membership;
   const [team, caller] = await readRecords(db, [
     getRootRef(db, 'teams', teamId),
     getRef({ db, teamId }, 'members', memberId),
   ]);
-  return team && caller?.active ? { ...context, teamId, team, caller } : undefined;
+  return team && caller?.active && caller.userId === userId
+    ? { ...context, teamId, team, caller }
+    : undefined;
+}
+
+/** Returns `undefined` if the user is not an active member of any team. */
+export async function findMemberContext(context: UserContext): Promise<MemberContext | undefined> {
+  const { db, userId } = context;
+  const lastMembership = lastMembershipByUser.get(userId);
+  const memberContext = lastMembership && (await loadMemberContext(context, lastMembership));
+  if (memberContext) return memberContext;
+
+  const membership = await readRecord(db, getRootRef(db, 'memberships', userId));
+  if (!membership) return undefined;
+  lastMembershipByUser.set(userId, membership);
+  return loadMemberContext(context, membership);
 }
 
 export async function authorizeRequest(

@@ -31,17 +31,20 @@ export interface TeamScope {
   teamId: string;
 }
 
+function encodeFields(collection: CollectionName, fields: object): Record<string, unknown> {
+  const data = encodeInstants(fields);
+  if (REPLICATED_COLLECTIONS.some((name) => name === collection))
+    data.updatedAt = FieldValue.serverTimestamp();
+  return data;
+}
+
 function getCollection<Name extends CollectionName>(
   db: Firestore,
   path: string,
   name: Name,
 ): CollectionReference<CollectionRecords[Name]> {
-  const isReplicated = REPLICATED_COLLECTIONS.some((collection) => collection === name);
   return db.collection(path).withConverter<CollectionRecords[Name]>({
-    toFirestore: (record: object) => ({
-      ...encodeInstants(record),
-      ...(isReplicated && { updatedAt: FieldValue.serverTimestamp() }),
-    }),
+    toFirestore: (record: object) => encodeFields(name, record),
     fromFirestore: (snapshot) => decodeInstants(snapshot.data()),
   });
 }
@@ -60,6 +63,31 @@ export function getRef<Name extends TeamCollectionName>(
   id: string,
 ): DocumentReference<CollectionRecords[Name]> {
   return getCollection(db, getCollectionPath(teamId, collection), collection).doc(id);
+}
+
+export function getRefs<Name extends TeamCollectionName>(
+  { db, teamId }: TeamScope,
+  collection: Name,
+  ids: readonly string[],
+): DocumentReference<CollectionRecords[Name]>[] {
+  const collectionRef = getCollection(db, getCollectionPath(teamId, collection), collection);
+  return ids.map((id) => collectionRef.doc(id));
+}
+
+/** Sends only the top-level fields in which `next` differs from `current`. */
+export function updateRecord<Name extends TeamCollectionName>(
+  transaction: Transaction,
+  { db, teamId }: TeamScope,
+  collection: Name,
+  { current, next }: Record<'current' | 'next', CollectionRecords[Name] & { id: string }>,
+): void {
+  const changedFields = Object.entries(next).filter(
+    ([field, value]) => current[field as keyof typeof current] !== value,
+  );
+  transaction.update(
+    db.doc(`${getCollectionPath(teamId, collection)}/${next.id}`),
+    encodeFields(collection, Object.fromEntries(changedFields)),
+  );
 }
 
 export function buildQuery<Name extends CollectionName>(
@@ -96,13 +124,13 @@ export async function readRecords<const Refs extends readonly (DocumentReference
   reader: Firestore | Transaction,
   refs: Refs,
 ): Promise<{ -readonly [Index in keyof Refs]: RecordOf<Refs[Index]> }> {
-  // Locking in path order reduces deadlocks between transactions.
+  // Locking in a consistent order reduces deadlocks between transactions.
   const sortedRefs = refs
     .filter((ref) => ref !== null)
-    .sort((left, right) => (left.path < right.path ? -1 : 1));
+    .sort((left, right) => (left.id < right.id ? -1 : 1));
   const snapshots = sortedRefs.length > 0 ? await reader.getAll(...sortedRefs) : [];
-  const recordsByPath = new Map(snapshots.map((snapshot) => [snapshot.ref.path, snapshot.data()]));
-  return refs.map((ref) => (ref ? recordsByPath.get(ref.path) : undefined)) as {
+  const snapshotsByRef = new Map(sortedRefs.map((ref, index) => [ref, snapshots[index]]));
+  return refs.map((ref) => (ref ? snapshotsByRef.get(ref)?.data() : undefined)) as {
     -readonly [Index in keyof Refs]: RecordOf<Refs[Index]>;
   };
 }

@@ -24,7 +24,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { recordActivity } from '../core/activity';
 import type { MemberContext } from '../core/context';
-import { getRef, readRecords, requireRecord } from '../core/database';
+import { getRef, getRefs, readRecords, requireRecord, updateRecord } from '../core/database';
 
 /** Everything that posting or cancelling a note reads, apart from the note. */
 export interface RelatedRecords {
@@ -56,7 +56,7 @@ export async function readRelatedRecords(
       getRef(context, 'figures', STOCK_FIGURES_ID),
       getRef(context, 'days', postedDay),
       getRef(context, 'supplierMonths', getSupplierMonthId(note, postedDay)),
-      ...productIds.map((productId) => getRef(context, 'products', productId)),
+      ...getRefs(context, 'products', productIds),
     ]);
   if (!products.every((product) => product !== undefined)) {
     throw new RefusalError(
@@ -91,18 +91,13 @@ function writeStock(
       price: product.price,
     });
     stockFigures = figures;
-    transaction.set(getRef(context, 'products', product.id), {
-      ...product,
-      stock,
-      stockValue,
-      isInStock: stock > 0,
-      wasReceived: true,
-    });
+    const next = { ...product, stock, stockValue, isInStock: stock > 0, wasReceived: true };
+    updateRecord(transaction, context, 'products', { current: product, next });
   }
   transaction.set(getRef(context, 'figures', STOCK_FIGURES_ID), stockFigures);
 }
 
-/** Writes the note and its effect on stock, figures, order and feed. A cancelled note's is negated. */
+/** Writes a note's effect on stock, figures, order and feed. A cancelled note's is negated. */
 export function writeNoteEffect(
   transaction: Transaction,
   context: MemberContext,
@@ -111,7 +106,6 @@ export function writeNoteEffect(
 ): void {
   const sign = note.status === 'posted' ? 1 : -1;
   const { postedDay, supplierId } = note;
-  transaction.set(getRef(context, 'notes', note.id), note);
   writeStock(transaction, context, note, related, sign);
   transaction.set(getRef(context, 'days', postedDay), {
     day: postedDay,

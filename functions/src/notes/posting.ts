@@ -12,7 +12,14 @@ import {
 import { assertCanEditNote, assertDraftAtRevision } from './drafts';
 import { readRelatedRecords, writeNoteEffect } from './note-effect';
 import type { Handler, MemberContext } from '../core/context';
-import { getRef, readRecords, readRequiredRecord, runTransaction } from '../core/database';
+import {
+  getRef,
+  getRefs,
+  readRecords,
+  readRequiredRecord,
+  runTransaction,
+  updateRecord,
+} from '../core/database';
 
 async function loadProductLabels(
   context: MemberContext,
@@ -22,9 +29,11 @@ async function loadProductLabels(
   // These products only lend their names, so they are read without a lock.
   const unreceivedProducts = await readRecords(
     context.db,
-    rows
-      .filter((row) => row.received === 0)
-      .map((row) => getRef(context, 'products', row.productId)),
+    getRefs(
+      context,
+      'products',
+      rows.filter((row) => row.received === 0).map((row) => row.productId),
+    ),
   );
   return Object.fromEntries(
     [...receivedProducts, ...unreceivedProducts]
@@ -77,6 +86,7 @@ export const postNote: Handler<'postNote'> = (payload, context) =>
     transaction.set(getRef(context, 'counters', 'notes'), {
       lastNumber: Number(postedNote.number),
     });
+    updateRecord(transaction, context, 'notes', { current: note, next: postedNote });
     writeNoteEffect(transaction, context, postedNote, related);
     return { number: postedNote.number };
   });
@@ -90,5 +100,7 @@ export const cancelNote: Handler<'cancelNote'> = ({ noteId, reason }, context) =
 
     const related = await readRelatedRecords(transaction, context, note, note.postedDay);
     const cancellation = { memberId: context.caller.id, at: context.now, reason: reason || null };
-    writeNoteEffect(transaction, context, { ...note, status: 'cancelled', cancellation }, related);
+    const cancelledNote: PostedNote = { ...note, status: 'cancelled', cancellation };
+    updateRecord(transaction, context, 'notes', { current: note, next: cancelledNote });
+    writeNoteEffect(transaction, context, cancelledNote, related);
   });

@@ -9,6 +9,7 @@ import {
 import type { Handler } from '../core/context';
 import {
   getRef,
+  getRefs,
   readRecord,
   readRecords,
   readRequiredRecord,
@@ -22,9 +23,7 @@ export const saveOrder: Handler<'saveOrder'> = async ({ orderId, ...fields }, co
   // Suppliers and products are never deleted, so their existence needs no lock.
   const [supplier, ...products] = await readRecords(context.db, [
     getRef(context, 'suppliers', fields.supplierId),
-    ...removeDuplicates(lines.map((line) => line.productId)).map((id) =>
-      getRef(context, 'products', id),
-    ),
+    ...getRefs(context, 'products', removeDuplicates(lines.map((line) => line.productId))),
   ]);
   requireRecord(supplier, `Supplier ${fields.supplierId}`);
   if (products.includes(undefined)) {

@@ -49,6 +49,16 @@ const PRODUCT_FILTERS = {
 
 export type ProductFilter = keyof typeof PRODUCT_FILTERS;
 
+// Sorting dominates the cost of opening a product list, so it is done once per catalogue version.
+const sortedProductsCache = new WeakMap<object, ProductSummary[]>();
+
+function getSortedProducts(records: ReadonlyMap<string, ProductSummary>): ProductSummary[] {
+  const sortedProducts = sortedProductsCache.get(records) ?? sortByName(records.values());
+  sortedProductsCache.set(records, sortedProducts);
+  return sortedProducts;
+}
+
+/** Products that are not sent yet come first. */
 export function useProductSearch(
   searchText: string,
   filter: ProductFilter,
@@ -58,9 +68,10 @@ export function useProductSearch(
   const deferredSearchText = useDeferredValue(searchText);
   const sortedProducts = useMemo(
     () =>
-      sortByName(new Map([...records, ...pendingProducts]).values()).filter(
-        PRODUCT_FILTERS[filter],
-      ),
+      [
+        ...pendingProducts.values(),
+        ...getSortedProducts(records).filter(({ id }) => !pendingProducts.has(id)),
+      ].filter(PRODUCT_FILTERS[filter]),
     [records, pendingProducts, filter],
   );
   const matches = useMemo(

@@ -1,6 +1,6 @@
 import { getOrderProgress, type Line } from '@tallybay/domain';
 import { t } from 'i18next';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
 import { Banner, Button, ConfirmButton, DetailHeader, Row, Screen } from '@/components/ui';
 import { useOrder, useSupplier } from '@/hooks/queries/useCatalogue';
@@ -34,7 +34,12 @@ export function NoteEditor({ draft }: { draft: Draft }): ReactElement {
     (line: Line, focusedField: 'qty' | 'price') => setSheet({ kind: 'line', line, focusedField }),
     [setSheet],
   );
-  const progress = order && getOrderProgress(order, lines);
+  // Deferred, because it reads every line and a scan must not wait for it.
+  const deferredLines = useDeferredValue(lines);
+  const progress = useMemo(
+    () => order && getOrderProgress(order, deferredLines),
+    [order, deferredLines],
+  );
   const hasOutstanding = progress && progress.completeProductCount < progress.orderedProductCount;
 
   const header = (
