@@ -47,7 +47,7 @@ export function NoteEditor({ draft }: { draft: Draft }): ReactElement {
       title={supplier?.name ?? t('note.title')}
       subtitle={
         progress
-          ? t('editor.progress', { ...progress, number: order.number })
+          ? t('editor.progress', { ...progress, number: order?.number })
           : t('note.statuses.draft')
       }
       actions={[
