@@ -1,4 +1,9 @@
-import { RefusalError, callableContracts, type CallableName } from '@tallybay/domain';
+import {
+  RefusalError,
+  callableContracts,
+  queuedCallSchema,
+  type CallableName,
+} from '@tallybay/domain';
 
 import { authorizeRequest, type PublicContext } from './core/context';
 import type { Services } from './core/services';
@@ -32,6 +37,10 @@ export async function handleRequest(
     callableContracts[request.name].access,
     request.userId,
   );
+  const expectedTeamId = queuedCallSchema.safeParse(request.data).data?.expectedTeamId;
+  if (expectedTeamId && 'teamId' in context && context.teamId !== expectedTeamId) {
+    throw new RefusalError('no_team', `The caller is no longer in team ${expectedTeamId}`);
+  }
   // The contract ties each name to its payload and context, which a union of names cannot express.
   const handler = handlers[request.name] as UntypedHandler;
   return { ok: true, ...(await handler(parsePayload(request), context)) };

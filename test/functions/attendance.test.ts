@@ -54,6 +54,12 @@ describe('lateness', () => {
     expect(await listLateFlags()).toEqual([true, false]);
   });
 
+  test('ending a second shift days later does not make it late', async () => {
+    await recordShift(employee, '2026-06-05 09:00', '2026-06-05 12:00');
+    await recordShift(employee, '2026-06-05 13:00', '2026-06-08 09:00');
+    expect(await listLateFlags()).toEqual([false, false]);
+  });
+
   test('an added earlier shift clears the flag of the later one', async () => {
     await recordShift(employee, '2026-06-01 13:00', '2026-06-01 18:00');
     await correctShift(randomUUID(), '2026-06-01 09:00', '2026-06-01 12:00');
@@ -183,6 +189,24 @@ test('a manager sets an awaited end time', async () => {
   expect(await listShifts()).toMatchObject([
     { status: 'ended', endAt: parseTeamTime('2026-06-01 18:00') },
   ]);
+});
+
+test("setting a forgotten end recovers the next day's merged shift", async () => {
+  await sendTap(employee, 'start', parseTeamTime('2026-06-01 18:00'));
+  await recordShift(employee, '2026-06-02 09:00', '2026-06-02 17:00');
+  await correctShift((await listShifts())[0].id, '2026-06-01 18:00', '2026-06-01 23:00');
+  expect((await listShifts())[1]).toMatchObject({
+    status: 'ended',
+    startAt: parseTeamTime('2026-06-02 09:00'),
+    endAt: parseTeamTime('2026-06-02 17:00'),
+  });
+});
+
+test('correcting an end after a time zone change keeps the day', async () => {
+  await recordShift(employee, '2026-05-31 22:00', '2026-06-01 06:00');
+  await team.owner.call('updateTeam', { ...TEAM_SETTINGS, timeZone: 'Asia/Tokyo' }, NOW);
+  await correctShift((await listShifts())[0].id, '2026-05-31 22:00', '2026-06-01 07:00');
+  expect(await listShifts()).toMatchObject([{ day: '2026-05-31' }]);
 });
 
 test('ending an open shift by correction takes the member off shift', async () => {

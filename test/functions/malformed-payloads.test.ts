@@ -2,7 +2,7 @@ import { CALLABLE_NAMES, RefusalError } from '@tallybay/domain';
 import * as fc from 'fast-check';
 
 import { createCallablePayload } from '../support/callable-fixture';
-import { createWarehouse } from '../support/factories';
+import { createUser, createWarehouse } from '../support/factories';
 
 const BOUNDARY_VALUES = [
   ...[undefined, null, true, [], {}, [null], [[1]], 0, -1, 1e-9, 1e308, NaN],
@@ -35,12 +35,25 @@ function listMutations(value, replacements) {
 }
 
 test.each(CALLABLE_NAMES)('%s answers malformed payloads with refusals only', async (name) => {
-  const team = await createWarehouse();
-  const validPayload = await createCallablePayload(team, name);
   const randomValues = fc.sample(fc.jsonValue({ maxDepth: 2 }), { seed: 42, numRuns: 10 });
   const errors = [];
-  for (const payload of listMutations(validPayload, [...BOUNDARY_VALUES, ...randomValues])) {
-    await team.owner.call(name, payload).catch((error) => errors.push({ payload, error }));
+  async function createAttempts() {
+    const team = await createWarehouse();
+    const validPayload = await createCallablePayload(team, name);
+    const user = ['createTeam', 'joinWithCode'].includes(name) ? await createUser() : team.owner;
+    return [user, listMutations(validPayload, [...BOUNDARY_VALUES, ...randomValues])];
+  }
+
+  let [caller, payloads] = await createAttempts();
+  for (const index of payloads.keys()) {
+    const payload = payloads[index];
+    try {
+      await caller.call(name, payload);
+      // After a success, the next payload would be answered as a repeat and not reach a write.
+      [caller, payloads] = await createAttempts();
+    } catch (error) {
+      errors.push({ payload, error });
+    }
   }
   expect(errors.length).toBeGreaterThan(0);
   expect(errors.filter(({ error }) => !(error instanceof RefusalError))).toEqual([]);

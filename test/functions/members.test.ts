@@ -110,6 +110,15 @@ test('a user who moves to another team acts only on the new one', async () => {
   expect(await listDocuments({ id: teamId }, 'shifts')).toHaveLength(1);
 });
 
+test('a call queued for a previous team is refused', async () => {
+  await member.call('leaveTeam', null);
+  await member.call('createTeam', { ...TEAM_SETTINGS, memberName: 'Owner' });
+  await expectRefusal(
+    member.call('saveProduct', { ...(await createProduct(team)), expectedTeamId: team.id }),
+    'no_team',
+  );
+});
+
 test('a user without a team can delete the account', async () => {
   const user = await createUser();
   await user.call('deleteAccount', null);

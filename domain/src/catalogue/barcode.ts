@@ -24,7 +24,8 @@ export function extractBarcode(scannedText: string): string {
   const code = scannedText.trim().replace(SCANNER_PREFIX_PATTERN, '').trim();
   const gtin = (GS1_ELEMENT_STRING_PATTERN.exec(code) ?? GS1_DIGITAL_LINK_PATTERN.exec(code))?.[1];
   if (gtin === undefined || !isValidGtin(gtin)) return code;
-  return gtin.length === 14 && gtin.startsWith('0') ? gtin.slice(1) : gtin;
+  // GS1 pads an EAN-8 or an EAN-13 to 14 digits.
+  return gtin.length === 14 ? gtin.replace(/^(0{6}|0)/, '') : gtin;
 }
 
 /** Codes with equal keys identify the same product. */

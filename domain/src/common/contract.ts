@@ -10,5 +10,8 @@ export interface CallableContract {
   reply?: z.ZodType;
 }
 
+/** Any payload can name its team, so that a queued call never reaches a team joined since. */
+export const queuedCallSchema = z.object({ expectedTeamId: z.string().optional() });
+
 /** A callable invoked without data receives `null`. */
 export const emptyPayloadSchema = z.object({}).nullish();

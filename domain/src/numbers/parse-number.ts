@@ -42,7 +42,9 @@ export function parseDecimal(input: string, options: DecimalOptions): ParseResul
   const text = input.trim().replace(/[\s'’]+/g, ' ');
   if (text === '') return { error: { reason: 'required' } };
   if (/^[-−]\s?[\d.,]/.test(text)) return { error: { reason: 'negative' } };
-  if (isValidGtin(text)) return { error: { reason: 'looks_like_barcode' } };
+  // One in ten round prices, such as 17000000, has a valid check digit by chance.
+  if (isValidGtin(text) && !text.endsWith('000'))
+    return { error: { reason: 'looks_like_barcode' } };
   const parts = splitDecimal(text);
   if (!parts) return { error: { reason: 'not_a_number' } };
 

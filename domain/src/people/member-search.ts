@@ -29,9 +29,14 @@ export function createMemberContact(name: string, phone: string | null): MemberC
 /** Returns the keys that a matching member has, longest (most selective) first. */
 export function listMemberSearchKeys(searchText: string): string[] {
   const isPhoneSearch = /^[\d\s()+-]+$/.test(searchText);
-  // Keeping the last digits drops a country code or trunk prefix, such as +7 or 8.
+  // A trunk prefix (0 or 8) is not part of the stored number, and a country code is optional.
   const terms = isPhoneSearch
-    ? [searchText.replace(/\D/g, '').slice(-NATIONAL_NUMBER_LENGTH)]
+    ? [
+        searchText
+          .replace(/\D/g, '')
+          .replace(/^[08](?=\d{3})/, '')
+          .slice(-NATIONAL_NUMBER_LENGTH),
+      ]
     : splitNameWords(searchText);
   return terms
     .flatMap((term) => listPrefixes(term).slice(-1))

@@ -39,13 +39,14 @@ export function summarizeDay(day: Day, memberShifts: readonly Shift[]): DaySumma
     .filter((shift) => shift.day === day)
     .sort((left, right) => left.startAt - right.startAt);
   const workedMs = shifts.reduce((sum, shift) => sum + getShiftDurationMs(shift), 0);
-  const standardMs = Math.round((shifts[0]?.shiftHours ?? 0) * HOUR_MS);
+  const firstShift = shifts.find((shift) => shift.status !== 'void');
+  const standardMs = Math.round((firstShift?.shiftHours ?? 0) * HOUR_MS);
   return {
     day,
     shifts,
     workedMs,
     overtimeMs: Math.max(0, workedMs - standardMs),
-    isPresent: shifts.some((shift) => shift.status !== 'void'),
+    isPresent: firstShift !== undefined,
     isLate: shifts.some((shift) => shift.late),
   };
 }

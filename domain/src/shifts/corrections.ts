@@ -120,7 +120,8 @@ export function applyShiftCorrection(
   const base = previous ?? createShift(shiftId, startAt, context);
   const corrected: Shift = {
     ...base,
-    ...getStartFields(startAt, context),
+    // An unchanged start keeps its day, even if the team's time zone has changed since.
+    ...(startAt !== base.startAt && getStartFields(startAt, context)),
     ...getCorrectionFields(previous, previous ? 'changed' : 'added', request, context.now),
     endAt,
     startReceivedAt: startAt === base.startAt ? base.startReceivedAt : null,

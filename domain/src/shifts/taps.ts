@@ -89,7 +89,12 @@ export function upsertEndedShift(
   endedShift: Shift & { endAt: number },
   context: ShiftContext,
 ): Shift[] {
-  const nextShifts = upsertShift(shifts, { ...endedShift, status: 'ended', mergedStarts: [] });
+  const nextShifts = upsertShift(shifts, {
+    ...endedShift,
+    status: 'ended',
+    mergedStarts: [],
+    lateEndTapAt: null,
+  });
   const isInsideEndedShift = ({ at }: ReceivedTap): boolean =>
     sortTimeline(nextShifts).some(
       ({ startAt, endAt }) => endAt !== null && startAt <= at && at < endAt,
@@ -101,10 +106,30 @@ export function upsertEndedShift(
   if (!nextStart) return nextShifts;
 
   const shiftId = `${context.member.id}_${nextStart.clientId}_${endedShift.endAt}`;
-  return upsertShift(nextShifts, {
-    ...createTappedShift(shiftId, nextStart, context),
-    mergedStarts,
-  });
+  const nextShift = { ...createTappedShift(shiftId, nextStart, context), mergedStarts };
+  // An End that was too late for the original shift belongs to this one.
+  const { lateEndTapAt } = endedShift;
+  return lateEndTapAt !== null && lateEndTapAt >= nextShift.startAt
+    ? endShiftByTap(nextShifts, nextShift, { at: lateEndTapAt, receivedAt: lateEndTapAt }, context)
+    : upsertShift(nextShifts, nextShift);
+}
+
+function endShiftByTap(
+  shifts: Shift[],
+  shift: Shift,
+  { at, receivedAt }: Omit<ReceivedTap, 'clientId'>,
+  context: ShiftContext,
+): Shift[] {
+  const hasShiftInBetween = sortTimeline(shifts).some(
+    ({ startAt }) => shift.startAt < startAt && startAt < at,
+  );
+  return exceedsTapLimit(shift.startAt, at) || hasShiftInBetween
+    ? upsertShift(shifts, {
+        ...shift,
+        status: 'awaitingEnd',
+        lateEndTapAt: shift.lateEndTapAt ?? at,
+      })
+    : upsertEndedShift(shifts, { ...shift, endAt: at, endReceivedAt: receivedAt }, context);
 }
 
 function applyEnd(shifts: Shift[], tap: ReceivedTap, context: ShiftContext): ShiftUpdate {
@@ -112,27 +137,12 @@ function applyEnd(shifts: Shift[], tap: ReceivedTap, context: ShiftContext): Shi
   if (!shift || !isUnended(shift)) {
     throw new RefusalError('no_open_shift', `No unended shift precedes tap ${tap.clientId}`);
   }
-  const event = {
-    kind: 'shift_end',
-    memberId: context.member.id,
-    refId: shift.id,
-    at: tap.at,
-  } as const;
-
-  if (exceedsTapLimit(shift.startAt, tap.at)) {
-    const lateEndTapAt = shift.lateEndTapAt ?? tap.at;
-    return {
-      shifts: upsertShift(shifts, { ...shift, status: 'awaitingEnd', lateEndTapAt }),
-      events: [{ ...event, durationMs: null }],
-    };
-  }
+  const durationMs = exceedsTapLimit(shift.startAt, tap.at) ? null : tap.at - shift.startAt;
   return {
-    shifts: upsertEndedShift(
-      shifts,
-      { ...shift, endAt: tap.at, endReceivedAt: tap.receivedAt },
-      context,
-    ),
-    events: [{ ...event, durationMs: tap.at - shift.startAt }],
+    shifts: endShiftByTap(shifts, shift, tap, context),
+    events: [
+      { kind: 'shift_end', memberId: context.member.id, refId: shift.id, at: tap.at, durationMs },
+    ],
   };
 }
 
@@ -148,19 +158,15 @@ export function applyShiftTap(shifts: Shift[], tap: ShiftTap, context: ShiftCont
     : applyEnd(shifts, receivedTap, context);
 }
 
-/**
- * Predicts the server's shifts after unsent taps. `clockLeadMs` is how far the device clock is
- * known to run ahead of the server's.
- */
+/** Predicts the server's shifts after unsent taps. */
 export function projectPendingTaps(
   serverShifts: Shift[],
   pendingTaps: readonly ShiftTap[],
   context: Omit<ShiftContext, 'now'>,
-  clockLeadMs = 0,
 ): Shift[] {
   return pendingTaps.reduce((shifts, tap) => {
     try {
-      return applyShiftTap(shifts, tap, { ...context, now: tap.at - clockLeadMs }).shifts;
+      return applyShiftTap(shifts, tap, { ...context, now: tap.at }).shifts;
     } catch (error) {
       // An End whose reply was lost is still pending although the server has applied it.
       if (hasRefusalCode(error, 'no_open_shift')) return shifts;

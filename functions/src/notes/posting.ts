@@ -26,7 +26,7 @@ async function loadProductLabels(
   receivedProducts: Product[],
   rows: ReconciliationRow[],
 ): Promise<PostedNote['productLabels']> {
-  // These products only lend their names, so they are read without a lock.
+  // Only the name and unit of these products are needed, so they are read without a lock.
   const unreceivedProducts = await readRecords(
     context.db,
     getRefs(

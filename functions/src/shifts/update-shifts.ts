@@ -95,8 +95,15 @@ export async function updateMemberShifts(
   const shiftContext = { team: context.team, member, now: context.now };
   const isChanged = (shift: Shift): boolean => storedById.get(shift.id) !== shift;
   const update = apply([...storedById.values()], shiftContext);
+  // Ending a shift does not affect lateness, and an old shift's day may be outside the window.
+  const isStartChanged = (shift: Shift): boolean => {
+    const stored = storedById.get(shift.id);
+    return (
+      stored?.startAt !== shift.startAt || (stored.status === 'void') !== (shift.status === 'void')
+    );
+  };
   const affectedDays = update.shifts
-    .filter(isChanged)
+    .filter(isStartChanged)
     .flatMap((shift) => [shift.day, storedById.get(shift.id)?.day])
     .concat(recomputedDay)
     .filter((day) => day !== undefined);

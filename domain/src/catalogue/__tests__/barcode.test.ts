@@ -3,7 +3,12 @@ import * as fc from 'fast-check';
 import { calculateCheckDigit, extractBarcode, getBarcodeKey, listLookupKeys } from '../barcode';
 
 const SEEDED = { seed: 3, numRuns: 1000 };
-const upcDataDigits = fc.stringMatching(/^\d{11}$/);
+// GS1 reserves the prefix 0000 for padded EAN-8 codes.
+const upcDataDigits = fc.stringMatching(/^\d{11}$/).filter((digits) => !digits.startsWith('0000'));
+
+test('a GS1 label of an EAN-8 product has the key of the EAN-8', () => {
+  expect(getBarcodeKey('0100000096385074')).toBe(getBarcodeKey('96385074'));
+});
 
 test.each(['036000291452', '0036000291452', '00036000291452'])('%s has the GTIN-14 key', (code) => {
   expect(getBarcodeKey(code)).toBe('00036000291452');

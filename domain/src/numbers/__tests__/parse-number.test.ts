@@ -32,6 +32,10 @@ test('1,250 is ambiguous where a comma groups thousands', () => {
   });
 });
 
+test('a round price with a valid check digit is not taken for a barcode', () => {
+  expect(parsePrice('24000000', 'VND', ',')).toEqual({ value: 24_000_000 });
+});
+
 test('1,250 is 1.25 where a space groups thousands', () => {
   expect(parseQuantity('1,250', '\u00a0')).toEqual({ value: 1.25 });
 });

@@ -22,6 +22,7 @@ test.each([
   ['КЛАД стар', true],
   ['8 (912) 345-67-89', true],
   ['6789', true],
+  ['8 912', true],
   ['грузчик', false],
 ])('member search "%s" matches: %s', (searchText, expected) => {
   const { searchKeys } = createMemberContact('Старший приёмщик-кладовщик', '+79123456789');

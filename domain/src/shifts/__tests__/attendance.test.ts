@@ -30,6 +30,16 @@ test("overtime is computed from the day's total", () => {
   ).toBe('1.50');
 });
 
+test("a void shift's outdated shift length does not affect overtime", () => {
+  const [voided, worked] = buildDayShifts('07:00', '07:01', '09:00', '21:00');
+  expect(
+    getMonthHours('2026-06', [
+      { ...voided, status: 'void' },
+      { ...worked, shiftHours: 12 },
+    ]).overtime,
+  ).toBe('0.00');
+});
+
 test('three 20-minute shifts are rounded as a sum', () => {
   expect(
     getMonthHours('2026-06', buildDayShifts('08:00', '08:20', '09:00', '09:20', '10:00', '10:20'))
