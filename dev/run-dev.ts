@@ -22,7 +22,7 @@ const isLanEnabled = process.argv.includes('--lan');
 const stopCallbacks: (() => Promise<void>)[] = [];
 let isStopping = false;
 
-async function stopAll(exitCode: number): Promise<void> {
+async function stopServers(exitCode: number): Promise<void> {
   if (isStopping) return;
   isStopping = true;
   await Promise.all(stopCallbacks.map((stop) => stop()));
@@ -84,11 +84,11 @@ async function runDev(): Promise<void> {
   await waitUntilReady('Metro', metro, isAppServed);
   printReadyMessage();
   for (const child of [emulators.process, metro])
-    child.on('exit', (exitCode) => void stopAll(exitCode ?? 0));
+    child.on('exit', (exitCode) => void stopServers(exitCode ?? 0));
 }
 
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void stopAll(0));
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void stopServers(0));
 runDev().catch((error: unknown) => {
   if (!isStopping) console.error(error instanceof Error ? error.message : error);
-  return stopAll(1);
+  return stopServers(1);
 });

@@ -10,11 +10,11 @@ export function useCameraAccess(): 'pending' | 'granted' | 'denied' {
   const [hasAsked, setHasAsked] = useState(false);
 
   useEffect(() => {
-    async function askIfPossible(): Promise<void> {
+    async function requestMissingPermission(): Promise<void> {
       const { granted, canAskAgain } = await getPermission();
       if (!granted && canAskAgain) await requestPermission();
     }
-    void askIfPossible()
+    void requestMissingPermission()
       .catch(logBackgroundError)
       .finally(() => setHasAsked(true));
     return focusManager.subscribe((isFocused) => {

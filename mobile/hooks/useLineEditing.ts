@@ -10,6 +10,7 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { useMemo, useState } from 'react';
 
+import { resolveProductId } from '@/store/catalogue/product-outcomes';
 import { playHaptic, showErrorToast } from '@/utils/feedback';
 
 /** Applies `change` to the latest lines, synchronously. */
@@ -80,7 +81,8 @@ export function useLineEditing(updateLines: UpdateLines): LineEditing {
         });
       },
       removeLine,
-      restoreLine: (line) => saveLine(() => line),
+      restoreLine: (line) =>
+        saveLine(() => ({ ...line, productId: resolveProductId(line.productId) })),
     };
   }, [updateLines]);
 

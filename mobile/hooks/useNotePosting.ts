@@ -6,7 +6,7 @@ import {
   reconcileNote,
   type Order,
 } from '@tallybay/domain';
-import { onlineManager, useMutation } from '@tanstack/react-query';
+import { onlineManager, useIsMutating, useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { t } from 'i18next';
 import { useState } from 'react';
@@ -61,7 +61,10 @@ export function useNotePosting(
     return draft.orderId === null ? t('editor.postText') : null;
   }
 
+  // The editor and Reconciliation share this key, so that both are locked while either posts.
+  const mutationKey = ['postNote', draft.id];
   const posting = useMutation({
+    mutationKey,
     async mutationFn({ isConfirmed }: { isConfirmed: boolean }) {
       const nextQuestion = isConfirmed ? null : await findQuestion();
       if (nextQuestion) return setQuestion(nextQuestion);
@@ -79,7 +82,7 @@ export function useNotePosting(
   });
 
   return {
-    isPosting: posting.isPending,
+    isPosting: useIsMutating({ mutationKey }) > 0,
     question,
     requestPost() {
       const needsReconciliation =

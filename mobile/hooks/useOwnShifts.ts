@@ -22,7 +22,7 @@ interface OwnShifts {
 /** `olderShifts` extends the recent shifts that are always on the phone. */
 export function useOwnShifts(olderShifts: Shift[] = []): OwnShifts {
   const { team, member } = useMemberAccount();
-  const { shifts: recentShifts, clockLeadMs } = useRecentShiftsStore();
+  const { shifts: recentShifts, clockLead } = useRecentShiftsStore();
   const tapEntries = useOutboxStore(
     useShallow(({ entries }) => filterEntries(entries, 'syncShiftTap')),
   );
@@ -36,10 +36,21 @@ export function useOwnShifts(olderShifts: Shift[] = []): OwnShifts {
   const serverShifts = [
     ...new Map([...olderShifts, ...recentShifts].map((shift) => [shift.id, shift])).values(),
   ];
-  const pendingTaps = queuedTaps.filter(({ refusal }) => !refusal);
+  // The lead holds only for the shift that it was measured on: the clock may be corrected later.
+  const leadMs = clockLead?.leadMs ?? 0;
+  const leadShift = serverShifts.find(
+    ({ id, status }) => id === clockLead?.shiftId && status === 'open',
+  );
+  const pendingTaps = queuedTaps
+    .filter(({ refusal }) => !refusal)
+    .map((tap, index) => {
+      const endsLeadShift = leadShift && index === 0 && tap.kind === 'end';
+      return endsLeadShift ? { ...tap, at: Math.max(leadShift.startAt, tap.at - leadMs) } : tap;
+    });
+  const isLeadShiftRunning = leadShift && pendingTaps.every(({ kind }) => kind === 'start');
   return {
-    shifts: projectPendingTaps(serverShifts, pendingTaps, { team, member }, clockLeadMs),
+    shifts: projectPendingTaps(serverShifts, pendingTaps, { team, member }),
     queuedTaps,
-    clockLeadMs,
+    clockLeadMs: isLeadShiftRunning ? leadMs : 0,
   };
 }

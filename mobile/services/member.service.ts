@@ -66,7 +66,7 @@ async function createListItems(
   });
 }
 
-/** Firestore cannot filter by status or by several terms, so this reads on until a page matches. */
+/** Firestore cannot filter by status or by several terms, so this fetches until 50 match. */
 export async function fetchMemberPage(
   teamId: string,
   filter: MemberFilter,

@@ -1,4 +1,4 @@
-import { DAY_MS, queries, type CallablePayload, type Shift } from '@tallybay/domain';
+import { DAY_MS, queries, type Shift } from '@tallybay/domain';
 import { create } from 'zustand';
 
 import { subscribeToRetryTriggers } from '@/services/connectivity.service';
@@ -8,6 +8,8 @@ import { combineUnsubscribes, createSerialQueue, type Unsubscribe } from '@/util
 import { logBackgroundError } from '@/utils/errors';
 
 import { useAccountStore } from './account.store';
+import { filterEntries } from './outbox/outbox-entry';
+import { getOutboxEntries } from './outbox/outbox.store';
 import { getDataKey, type AccountScope } from './storage-keys';
 import { saveData } from './storage.store';
 
@@ -18,18 +20,29 @@ interface RecentShiftsState {
   shifts: Shift[];
   /** The member's `shiftsVersion` that `shifts` reflects. */
   version: number;
-  /** How far the device clock ran ahead of the server's at this phone's last Start. */
-  clockLeadMs: number;
+  /** How far the device clock ran ahead of the server's when this phone last started a shift. */
+  clockLead: { shiftId: string; leadMs: number } | null;
 }
 
-const INITIAL_STATE: RecentShiftsState = { shifts: [], version: 0, clockLeadMs: 0 };
+const INITIAL_STATE: RecentShiftsState = { shifts: [], version: 0, clockLead: null };
 
 /** The signed-in member's latest shifts, as the server has them. */
 export const useRecentShiftsStore = create<RecentShiftsState>(() => INITIAL_STATE);
 
 const enqueueRefresh = createSerialQueue();
 
-function refreshRecentShifts(sentTap?: CallablePayload<'syncShiftTap'>): Promise<void> {
+function measureClockLead(shifts: Shift[]): RecentShiftsState['clockLead'] {
+  const shift = shifts.find(({ status, source }) => status === 'open' && source === 'tap');
+  const startEntry = filterEntries(getOutboxEntries(), 'syncShiftTap').find(
+    ({ payload }) => payload.clientId === shift?.clientId,
+  );
+  return shift && startEntry
+    ? { shiftId: shift.id, leadMs: Date.parse(startEntry.payload.at) - shift.startAt }
+    : null;
+}
+
+/** Runs before a tap leaves the outbox, so that the screen never shows the state without it. */
+export function refreshRecentShifts(): Promise<void> {
   return enqueueRefresh(async () => {
     const { account } = useAccountStore.getState();
     if (account.status !== 'member') return;
@@ -39,19 +52,9 @@ function refreshRecentShifts(sentTap?: CallablePayload<'syncShiftTap'>): Promise
 
     const latestAccount = useAccountStore.getState().account;
     if (latestAccount.status !== 'member' || latestAccount.member.id !== memberId) return;
-    useRecentShiftsStore.setState({ shifts, version: shiftsVersion });
-    const startedShift = shifts.find(
-      ({ clientId, source }) => clientId === sentTap?.clientId && source === 'tap',
-    );
-    if (sentTap && startedShift) {
-      useRecentShiftsStore.setState({ clockLeadMs: Date.parse(sentTap.at) - startedShift.startAt });
-    }
+    const clockLead = measureClockLead(shifts) ?? useRecentShiftsStore.getState().clockLead;
+    useRecentShiftsStore.setState({ shifts, version: shiftsVersion, clockLead });
   });
-}
-
-/** Runs before the tap leaves the outbox, so that the screen never shows the state without it. */
-export function loadTapResult(tap: CallablePayload<'syncShiftTap'>): Promise<void> {
-  return refreshRecentShifts(tap);
 }
 
 export async function openRecentShifts(scope: AccountScope): Promise<Unsubscribe> {

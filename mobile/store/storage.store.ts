@@ -75,6 +75,10 @@ export function saveCache(key: string, value: unknown): Promise<void> {
   });
 }
 
-export function clearCaches(keyPrefix = CACHE_KEY_PREFIX): Promise<void> {
+export function clearCaches(): Promise<void> {
+  return removeKeys(CACHE_KEY_PREFIX);
+}
+
+export function removeKeys(keyPrefix: string): Promise<void> {
   return enqueueOperation(() => removeStoredValues(keyPrefix).catch(logBackgroundError));
 }

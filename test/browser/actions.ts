@@ -37,6 +37,14 @@ export async function pressAndConfirm(page, name) {
   await pressButton(getSheet(page), name);
 }
 
+export async function scrollUntilVisible(page, locator) {
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(locator).toBeVisible({ timeout: 500 });
+  }).toPass({ timeout: 60_000 });
+}
+
 export function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
 }

@@ -9,9 +9,11 @@ import {
   pressAndConfirm,
   pressButton,
   saveSheet,
+  scrollUntilVisible,
   selectChip,
 } from '../browser/actions';
 import { expect, test } from '../browser/fixtures';
+import { cloneRecord } from '../support/bulk-records';
 import {
   addMember,
   createDraft,
@@ -24,7 +26,7 @@ import {
   parseTeamTime,
   sendTap,
 } from '../support/factories';
-import { db, emulatorPorts } from '../support/server';
+import { db, emulatorPorts, listActivity } from '../support/server';
 
 /** Changes a figure without a feed event, so that only a refresh can show it. */
 const setStockValueSilently = (value) => db.doc(`teams/${team.id}/figures/stock`).update({ value });
@@ -199,4 +201,70 @@ test('Needs attention disappears once unpriced stock gets its price', async ({ o
   await pressButton(page, 'Back');
   await expect(getFigureCard(page, 'Stock value')).toContainText('60.00');
   await expect(getText(page, 'Needs attention')).toBeHidden();
+});
+
+test('the on-shift card lists who is in and since when', async ({ openPhone }) => {
+  await sendTap(await addMember(team), 'start');
+  const page = await openDashboard(openPhone);
+  await getFigureCard(page, 'On shift now').click();
+  await expect(getButton(page, /On shift since/)).toHaveText([/Employee 1/]);
+});
+
+for (const label of ['Notes today', 'Received today']) {
+  test(`the ${label} card lists today's posted notes only`, async ({ openPhone }) => {
+    await createPostedNote(team, [[product, 1]], { now: Date.now() - DAY_MS });
+    await team.owner.call('cancelNote', await createPostedNote(team, [[product, 2]]));
+    const page = await openDashboard(openPhone);
+    await getFigureCard(page, label).click();
+    await expect(getButton(page, /Volga Grocery/)).toHaveText([/50\.00 RUB/]);
+  });
+}
+
+for (const [event, heading] of [
+  ['posted note', 'Note No. 1'],
+  ['Employee 1 started', 'Employee 1'],
+  ['Employee 1 joined', 'Employee 1'],
+]) {
+  test(`the event "${event}" opens ${heading}`, async ({ openPhone }) => {
+    await sendTap(await addMember(team), 'start');
+    const page = await openDashboard(openPhone);
+    await pressButton(page, new RegExp(event));
+    await expect(page.getByRole('heading', { name: heading })).toBeVisible();
+  });
+}
+
+async function addFeedEvents(count) {
+  const [event] = await listActivity(team, 'note_posted');
+  await cloneRecord(team, 'activity', event.id, count, () => ({ recordedAt: Date.now() }));
+}
+
+test('events beyond the latest 50 page in on their own screen', async ({ openPhone }) => {
+  await addFeedEvents(60);
+  const page = await openDashboard(openPhone);
+  await scrollUntilVisible(page, getButton(page, 'Older events'));
+  await pressButton(page, 'Older events');
+  await scrollUntilVisible(page, getButton(page, /Owner joined the team/));
+  await expect(page).toHaveURL('/activity');
+});
+
+test('a burst of events causes one refresh', async ({ openPhone }) => {
+  const page = await openDashboard(openPhone, { clockTime: Date.now() });
+  await expect(getButton(page, /posted note/)).toHaveCount(1);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 3000);
+  let refreshCount = 0;
+  page.on('request', (request) => {
+    if (request.url().includes('runAggregationQuery') && request.postData().includes('isOnShift'))
+      refreshCount++;
+  });
+
+  for (const eventCount of [2, 3, 4]) {
+    await addFeedEvents(1);
+    await expect
+      .poll(() => page.clock.runFor(20).then(() => getButton(page, /posted note/).count()))
+      .toBe(eventCount);
+  }
+  await page.clock.resume();
+  await expect.poll(() => refreshCount).toBeGreaterThan(0);
+  await page.waitForTimeout(2000);
+  expect(refreshCount).toBe(1);
 });

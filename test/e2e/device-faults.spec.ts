@@ -33,7 +33,7 @@ test.beforeEach(async () => {
   await createProduct(team, { barcode: 'A' });
 });
 
-test('full storage gives up the caches to keep a draft', async ({ openPhone }) => {
+test('full storage evicts the caches to keep a draft', async ({ openPhone }) => {
   const page = await openPhone(receiver);
   await goOffline(page);
   await page.evaluate(fillStorage);

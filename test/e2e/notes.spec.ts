@@ -11,6 +11,7 @@ import {
   pressButton,
   saveSheet,
   scanWithKeyboard,
+  scrollUntilVisible,
   selectChip,
   startNote,
 } from '../browser/actions';
@@ -210,11 +211,9 @@ test('the list pages past 50 notes', async ({ openPhone }) => {
   await createPostedNote(team, [[product, 7]]);
   await createMany(55, () => createDraft(team, [[product, 1]]));
   const page = await openPhone(receiver, { path: '/receiving' });
-  await page.mouse.move(200, 500);
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(getButton(page, /70\.00 RUB/)).toBeVisible({ timeout: 500 });
-  }).toPass();
+  const oldestNote = getButton(page, /70\.00 RUB/);
+  await scrollUntilVisible(page, oldestNote);
+  await expect(oldestNote).toContainText('No. 1');
 });
 
 test('the list filters by status', async ({ openPhone }) => {

@@ -70,6 +70,19 @@ test('the owner finishes an interrupted deletion', async ({ openPhone }) => {
   await expect(getButton(page, /Create team/)).toBeVisible();
 });
 
+test('leaving the team erases unsent work from the phone', async ({ openPhone }) => {
+  const page = await openPhone(await addMember(team));
+  await page.route('**/syncShiftTap', (route) => route.abort());
+  await pressButton(page, 'Start shift');
+  await openTab(page, 'Profile');
+  await pressAndConfirm(page, 'Leave team');
+  await expect
+    .poll(() =>
+      page.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('data/'))),
+    )
+    .toEqual([]);
+});
+
 test('a member deletes the account', async ({ openPhone }) => {
   const employee = await addMember(team);
   const page = await openPhone(employee, PROFILE);

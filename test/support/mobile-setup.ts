@@ -12,5 +12,6 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
 beforeEach(() => jest.requireActual('../../mobile/config/i18n').initializeI18n('en'));

@@ -17,6 +17,8 @@ jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => undefined) 
 const getCamera = () => screen.UNSAFE_queryByType('CameraView');
 const onScan = jest.fn();
 
+beforeEach(() => onScan.mockClear());
+
 async function renderPanel(granted) {
   mockGetPermission.mockResolvedValue({ granted, canAskAgain: false });
   render(<CameraPanel onScan={onScan} />);
@@ -27,6 +29,18 @@ test("a scan uses Android's raw value instead of its display value", async () =>
   await renderPanel(true);
   fireEvent(getCamera(), 'barcodeScanned', { raw: ']C10104600823094017', data: 'display value' });
   expect(onScan).toHaveBeenCalledWith(']C10104600823094017', 'camera');
+});
+
+test('a code outside the visible preview is ignored', async () => {
+  await renderPanel(true);
+  for (const [data, y] of [
+    ['above', -60],
+    ['visible', 20],
+    ['below', 400],
+  ]) {
+    fireEvent(getCamera(), 'barcodeScanned', { data, cornerPoints: [{ y }, { y: y + 40 }] });
+  }
+  expect(onScan.mock.calls).toEqual([['visible', 'camera']]);
 });
 
 test('the torch button turns the torch on', async () => {

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,6 +32,8 @@ export function Sheet({ title, isTall, onClose, children }: SheetProps): ReactEl
   const insets = useSafeAreaInsets();
   const [isDirty, setIsDirty] = useState(false);
   const [isCloseRequested, setIsCloseRequested] = useState(false);
+  // On Android, autoFocus opens no keyboard unless the modal's window is already shown.
+  const [isShown, setIsShown] = useState(Platform.OS !== 'android');
   const requestClose = (): void => (isDirty ? setIsCloseRequested(true) : onClose());
 
   return (
@@ -40,6 +42,7 @@ export function Sheet({ title, isTall, onClose, children }: SheetProps): ReactEl
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={() => setIsShown(true)}
       onRequestClose={requestClose}
     >
       <KeyboardAvoidingView
@@ -80,7 +83,7 @@ export function Sheet({ title, isTall, onClose, children }: SheetProps): ReactEl
               />
             </Column>
           )}
-          <SetDirtyContext value={setIsDirty}>{children}</SetDirtyContext>
+          <SetDirtyContext value={setIsDirty}>{isShown && children}</SetDirtyContext>
         </FadeIn>
       </KeyboardAvoidingView>
       {/* The root toast is behind a native modal. */}

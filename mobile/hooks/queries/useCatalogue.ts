@@ -24,7 +24,7 @@ function useReplicaSource<Stored, Item>(replica: Replica<Stored>, items: Item[])
     data: hasLoaded ? items : undefined,
     updatedAt,
     error: useLoadError(error),
-    refresh: replica.retry,
+    refresh: replica.retrySync,
   };
 }
 

@@ -28,8 +28,7 @@ export const errorsStrings = {
     not_whole: 'Enter a whole number.',
     too_many_decimals: 'Use at most {{limit}} decimal places.',
     too_large: 'The limit is {{limit}}.',
-    looks_like_barcode:
-      'This looks like a barcode. If you mean the number, put spaces between the thousands.',
+    looks_like_barcode: 'This looks like a barcode. If you mean the number, end it with .00',
     ambiguous: 'Do you mean {{integerReading}} or {{decimalReading}}? Type it that way.',
   },
   refusals: {

@@ -28,7 +28,7 @@ export const errorsStrings = {
     not_whole: 'Введите целое число.',
     too_many_decimals: 'Не больше {{limit}} знаков после запятой.',
     too_large: 'Не больше {{limit}}.',
-    looks_like_barcode: 'Похоже на штрихкод. Если это число, разделите тысячи пробелами.',
+    looks_like_barcode: 'Похоже на штрихкод. Если это число, допишите в конце ,00',
     ambiguous: 'Это {{integerReading}} или {{decimalReading}}? Введите один из вариантов.',
   },
   refusals: {

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { RefusalError } from '@tallybay/domain';
 
 import { callFunction } from '@/services/callable.service';
+import { watchRecord } from '@/services/firestore.service';
 import { combineUnsubscribes } from '@/utils/async';
 import { NetworkError } from '@/utils/errors';
 
@@ -10,9 +11,11 @@ import { createDraft, discardDraft, getDraft, updateDraft } from '../drafts/draf
 import { openSyncedDrafts } from '../drafts/synced-drafts.store';
 import { flushDraft, startOutboxSender } from '../outbox/outbox-sender';
 import { enqueueCall, getOutboxEntries, openOutbox } from '../outbox/outbox.store';
+import { refreshRecentShifts } from '../recent-shifts.store';
 
 jest.mock('@/services/callable.service');
-jest.mock('@/services/firestore.service', () => ({ watchRecord: () => () => undefined }));
+jest.mock('@/services/firestore.service', () => ({ watchRecord: jest.fn(() => () => undefined) }));
+jest.mock('../recent-shifts.store');
 jest.useFakeTimers();
 
 const buildLines = (qty) => [{ id: 'line', productId: 'product', qty, price: 1, amount: qty }];
@@ -65,6 +68,22 @@ test('a refused tap stays in the outbox without blocking the next one', async ()
   await runRetry();
   expect(listSentPayloads()).toHaveLength(2);
   expect(getOutboxEntries()).toMatchObject([{ refusal: { code: 'no_open_shift' } }]);
+});
+
+test("an End is sent even if its Start's result cannot be read", async () => {
+  refreshRecentShifts.mockRejectedValueOnce(new NetworkError());
+  enqueueTap('start');
+  enqueueTap('end');
+  await runFirstAttempt();
+  expect(listSentPayloads().map(({ kind }) => kind)).toEqual(['start', 'end']);
+});
+
+test('a saved draft survives a snapshot from before its first save', async () => {
+  const noteId = startDraft();
+  await runFirstAttempt();
+  const reportSnapshot = watchRecord.mock.lastCall[3];
+  reportSnapshot(null);
+  expect(getDraft(noteId)).toMatchObject({ syncState: 'synced' });
 });
 
 test('a stalled draft does not block a tap', async () => {

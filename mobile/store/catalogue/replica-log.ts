@@ -3,7 +3,7 @@ import { splitIntoChunks, type Instant } from '@tallybay/domain';
 import type { Cursor } from '@/services/firestore.service';
 import { readStoredValues } from '@/services/storage.service';
 
-import { clearCaches, saveCache } from '../storage.store';
+import { removeKeys, saveCache } from '../storage.store';
 
 interface StoredChunk {
   index: number;
@@ -38,7 +38,7 @@ export function createReplicaLog<Item>(
   let rowCount = 0;
 
   function clearLog(): void {
-    void clearCaches(keyPrefix);
+    void removeKeys(keyPrefix);
     chunkCount = 0;
     rowCount = 0;
   }

@@ -54,19 +54,19 @@ export interface ReplicaState<Item> {
 interface ReplicaSession<Source> {
   restoration: Promise<void>;
   teamId: string;
-  put(records: Source[]): void;
-  synchronize(): Promise<void>;
+  putRecords(records: Source[]): void;
+  synchronizeRecords(): Promise<void>;
 }
 
 export interface Replica<Item> {
   useStore: UseBoundStore<StoreApi<ReplicaState<Item>>>;
-  start(scope: AccountScope): Unsubscribe;
+  startSync(scope: AccountScope): Unsubscribe;
   findByLookupKey(key: string): Item | undefined;
   /** Resolves once the stored copy is in memory. */
   waitUntilRestored(): Promise<void>;
   /** Fetches one record ahead of the change listener. */
   fetchById(id: string): Promise<void>;
-  retry(): void;
+  retrySync(): void;
 }
 
 /** A local copy of a collection, downloaded once and then kept current by commit time. */
@@ -103,7 +103,7 @@ export function createReplica<
     return records;
   }
 
-  function start(scope: AccountScope): Unsubscribe {
+  function startSync(scope: AccountScope): Unsubscribe {
     const { teamId } = scope;
     const log = createReplicaLog<Item>(getCacheKey(scope, `${collection}/`), fields, pageSize);
     const pageOptions = { pageSize, timeoutMs: DOWNLOAD_TIMEOUT_MS };
@@ -148,7 +148,7 @@ export function createReplica<
       }
     }
 
-    async function synchronize(): Promise<void> {
+    async function synchronizeRecords(): Promise<void> {
       if (isDownloading || stopListening) return;
       isDownloading = true;
       try {
@@ -179,9 +179,9 @@ export function createReplica<
     }
 
     const restoration = restoreLog().catch(logBackgroundError);
-    activeSession = { restoration, teamId, put: applyChanges, synchronize };
-    const stopRetrying = subscribeToRetryTriggers(synchronize);
-    void synchronize();
+    activeSession = { restoration, teamId, putRecords: applyChanges, synchronizeRecords };
+    const stopRetrying = subscribeToRetryTriggers(synchronizeRecords);
+    void synchronizeRecords();
     return () => {
       isStopped = true;
       activeSession = null;
@@ -192,26 +192,27 @@ export function createReplica<
     };
   }
 
-  async function putFetched(
+  async function fetchAndPutRecords(
     fetchRecords: (teamId: string) => Promise<(CollectionRecords[Name] | null)[]>,
   ): Promise<void> {
     const session = activeSession;
     if (!session) return;
     await session.restoration;
-    session.put((await fetchRecords(session.teamId)).filter((record) => record !== null));
+    session.putRecords((await fetchRecords(session.teamId)).filter((record) => record !== null));
   }
 
   return {
     useStore,
-    start,
+    startSync,
     findByLookupKey(key) {
       // Index entries are not removed when a key changes, so the match is verified here.
       const record = useStore.getState().records.get(idsByLookupKey.get(key) ?? '');
       return record && getLookupKey?.(record) === key ? record : undefined;
     },
     waitUntilRestored: async () => activeSession?.restoration,
-    fetchById: (id) => putFetched(async (teamId) => [await fetchRecord(teamId, collection, id)]),
-    fetchByQuery: (spec) => putFetched((teamId) => fetchAllPages(teamId, spec)),
-    retry: () => void activeSession?.synchronize(),
+    fetchById: (id) =>
+      fetchAndPutRecords(async (teamId) => [await fetchRecord(teamId, collection, id)]),
+    fetchByQuery: (spec) => fetchAndPutRecords((teamId) => fetchAllPages(teamId, spec)),
+    retrySync: () => void activeSession?.synchronizeRecords(),
   };
 }

@@ -42,6 +42,8 @@ export const openOrderReplica = createReplica({
 
 export function startReplicas(scope: AccountScope): Unsubscribe {
   return combineUnsubscribes(
-    ...[supplierReplica, openOrderReplica, productReplica].map((replica) => replica.start(scope)),
+    ...[supplierReplica, openOrderReplica, productReplica].map((replica) =>
+      replica.startSync(scope),
+    ),
   );
 }

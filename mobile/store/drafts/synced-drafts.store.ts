@@ -65,6 +65,15 @@ export function applyServerNote(noteId: string, note: Note | null): void {
     });
 }
 
+function watchDraft(teamId: string, noteId: string, wasRestored: boolean): Unsubscribe {
+  // A first save's reply can arrive before the stream knows the note. "Missing" is then outdated.
+  let hasExisted = wasRestored;
+  return watchRecord(teamId, 'notes', noteId, (note) => {
+    hasExisted ||= note !== null;
+    if (hasExisted) applyServerNote(noteId, note);
+  });
+}
+
 export async function openSyncedDrafts(scope: AccountScope): Promise<Unsubscribe> {
   const storedDrafts = await loadData<SyncedDraft>(getDataKey(scope, 'drafts/'));
   const listeners = new Map<string, Unsubscribe>();
@@ -76,10 +85,8 @@ export async function openSyncedDrafts(scope: AccountScope): Promise<Unsubscribe
     }
     for (const noteId of drafts.keys()) {
       if (listeners.has(noteId)) continue;
-      listeners.set(
-        noteId,
-        watchRecord(scope.teamId, 'notes', noteId, (note) => applyServerNote(noteId, note)),
-      );
+      const wasRestored = storedDrafts.some(({ id }) => id === noteId);
+      listeners.set(noteId, watchDraft(scope.teamId, noteId, wasRestored));
     }
   });
   useSyncedDraftsStore.setState({

@@ -26,6 +26,8 @@ export type OutboxEntry<Name extends OutboxCall['name'] = OutboxCall['name']> = 
   createdAt: Instant;
   /** An attempted call may have reached the server, so its payload must not change. */
   isAttempted: boolean;
+  /** The server has this tap, and only reading its result remains. */
+  isDelivered?: boolean;
   /** A final refusal. The entry is not sent again, and stays until the user has seen it. */
   refusal: Refusal | null;
 };
@@ -59,7 +61,7 @@ function dependsOn(entry: OutboxEntry, other: OutboxEntry): boolean {
   const isEarlier = other.sequence < entry.sequence;
   switch (entry.name) {
     case 'syncShiftTap':
-      return other.name === 'syncShiftTap' && isEarlier && !other.refusal;
+      return other.name === 'syncShiftTap' && isEarlier && !other.refusal && !other.isDelivered;
     case 'saveProduct':
       return false;
     case 'assignBarcode':

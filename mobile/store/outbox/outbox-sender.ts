@@ -10,7 +10,7 @@ import { logBackgroundError } from '@/utils/errors';
 import { settleProductRefusal } from '../catalogue/product-outcomes';
 import { productReplica } from '../catalogue/replicas';
 import { settleDraftRefusal, settleDraftSuccess } from '../drafts/draft-outcomes';
-import { loadTapResult } from '../recent-shifts.store';
+import { refreshRecentShifts } from '../recent-shifts.store';
 import {
   OUTBOX_LANES,
   getLane,
@@ -35,7 +35,7 @@ const inFlightSends = new Map<string, Promise<void>>();
 
 /** Fetches what the screen needs once the entry is gone. A failure here retries the entry. */
 async function loadServerState(entry: OutboxEntry, refusal: Refusal | null): Promise<void> {
-  if (entry.name === 'syncShiftTap' && !refusal) await loadTapResult(entry.payload);
+  if (entry.name === 'syncShiftTap' && !refusal) await refreshRecentShifts();
   if (entry.name === 'discardDraft') await queryClient.invalidateQueries();
   if (entry.name === 'saveProduct' || entry.name === 'assignBarcode') {
     const productId = refusal ? refusal.details.productId : entry.payload.productId;
@@ -59,14 +59,17 @@ async function deliverEntry(queuedEntry: OutboxEntry): Promise<void> {
 
   let refusal: Refusal | null = null;
   try {
-    await callFunction(entry.name, entry.payload, scope?.userId);
+    const payload = { ...entry.payload, expectedTeamId: scope?.teamId };
+    if (!entry.isDelivered) await callFunction(entry.name, payload, scope?.userId);
   } catch (error) {
     if (!isFinalRefusal(error)) throw error;
     refusal = { code: error.code, details: error.details };
   }
   // After a sign-out the entry stays stored. Sending it again later has the same result.
   const isScopeOpen = (): boolean => useOutboxStore.getState().scope === scope;
-  if (isScopeOpen()) await loadServerState(entry, refusal);
+  if (!isScopeOpen()) return;
+  if (entry.name === 'syncShiftTap' && !refusal) void putEntry({ ...entry, isDelivered: true });
+  await loadServerState(entry, refusal);
   if (isScopeOpen()) settleEntry(entry, refusal);
 }
 

@@ -1,11 +1,11 @@
 import '@/config/barcode-decoder';
 
-import { CameraView, type BarcodeSettings } from 'expo-camera';
+import { CameraView, type BarcodePoint, type BarcodeSettings } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
 import { t } from 'i18next';
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Banner, IconButton } from '@/components/ui';
 import { useCameraAccess } from '@/hooks/useCameraAccess';
@@ -21,6 +21,16 @@ const MIN_HEIGHT = 80;
 const MAX_HEIGHT = 170;
 /** What the header, code field, feedback, active line and footer need of the window's height. */
 const RESERVED_HEIGHT = 540;
+
+/** The preview is a cropped strip of the frame, but the decoder reads the whole frame. */
+function isOutsidePreview(
+  cornerPoints: BarcodePoint[] | undefined,
+  previewHeight: number,
+): boolean {
+  // A browser's points are not in view coordinates, and a phone can report none.
+  if (Platform.OS === 'web' || !cornerPoints?.length) return false;
+  return cornerPoints.every(({ y }) => y < 0) || cornerPoints.every(({ y }) => y > previewHeight);
+}
 
 function openSettings(): void {
   // A browser cannot open its own settings.
@@ -73,8 +83,10 @@ export const CameraPanel = memo(function CameraPanel({
           facing="back"
           enableTorch={isTorchOn}
           barcodeScannerSettings={SCANNER_SETTINGS}
-          // On Android `data` is a display value, which can differ from the encoded text.
-          onBarcodeScanned={({ raw, data }) => onScan(raw || data, 'camera')}
+          onBarcodeScanned={({ raw, data, cornerPoints }) => {
+            // On Android `data` is a display value, which can differ from the encoded text.
+            if (!isOutsidePreview(cornerPoints, height)) onScan(raw || data, 'camera');
+          }}
           onMountError={() => setHasFailed(true)}
         />
       )}

@@ -2,8 +2,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 
 import { Button, ConfirmButton } from '@/components/ui';
-import { useCallable } from '@/hooks/queries/useCallable';
-import { useAccountActions } from '@/hooks/useAccountActions';
+import { useAccountActions, useDeparture } from '@/hooks/useAccountActions';
 
 function describeDeparture(text: string, hasUnsentWork: boolean): string {
   return hasUnsentWork ? `${text}\n\n${t('profile.unsentWillBeLost')}` : text;
@@ -31,7 +30,7 @@ export function SignOutButton(): ReactElement {
 
 export function LeaveTeamButton({ teamName }: { teamName: string }): ReactElement {
   const { hasUnsentWork } = useAccountActions();
-  const leaving = useCallable('leaveTeam');
+  const leaving = useDeparture('leaveTeam');
   return (
     <ConfirmButton
       variant="plain"

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 
 import { Button, Sheet, SheetBody, Text, TextField } from '@/components/ui';
-import { useCallable } from '@/hooks/queries/useCallable';
+import { useDeparture } from '@/hooks/useAccountActions';
 
 export function DeleteTeamSheet({
   team,
@@ -13,7 +13,7 @@ export function DeleteTeamSheet({
   onClose: () => void;
 }): ReactElement {
   const [typedName, setTypedName] = useState('');
-  const deletion = useCallable('deleteTeam');
+  const deletion = useDeparture('deleteTeam');
   const isConfirmed = normalizeSearchText(typedName) === normalizeSearchText(team.name);
   return (
     <Sheet title={t('profile.deleteTeam')} onClose={onClose}>

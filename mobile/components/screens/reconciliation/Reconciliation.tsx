@@ -1,6 +1,6 @@
 import { LIMITS, reconcileNote, type Order, type ReconciliationRow } from '@tallybay/domain';
 import { t } from 'i18next';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { DetailHeader, PagedList, Row, Screen, TextField } from '@/components/ui';
 import { useProduct } from '@/hooks/queries/useCatalogue';
@@ -24,12 +24,14 @@ export function Reconciliation({ draft, order }: { draft: Draft; order: Order })
     () => reconcileNote(draft.lines, order).map((row) => ({ ...row, id: row.productId })),
     [draft.lines, order],
   );
+  const [initialComment] = useState(draft.comment ?? '');
   const footer = (
     <>
       <TextField
         label={t('reconciliation.comment')}
         isLabelHidden
-        value={draft.comment ?? ''}
+        // Uncontrolled, because the server's trimmed copy would remove a space being typed.
+        defaultValue={initialComment}
         maxLength={LIMITS.commentLength}
         readOnly={posting.isPosting}
         onChangeText={posting.saveComment}

@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 
 import { Button, ListRow, Skeleton } from '@/components/ui';
-import { useCallable } from '@/hooks/queries/useCallable';
+import { useDeparture } from '@/hooks/useAccountActions';
 
 import { DeleteAccountButton, SignOutButton } from '../profile/AccountButtons';
 import { BrandPanel } from '../sign-in/BrandPanel';
@@ -41,7 +41,7 @@ export function TeamChoice(): ReactElement {
 }
 
 export function TeamDeletion({ team, isOwner }: { team: Team; isOwner: boolean }): ReactElement {
-  const deletion = useCallable('deleteTeam');
+  const deletion = useDeparture('deleteTeam');
   return (
     <BrandPanel
       title={t('setup.deletingTitle', { name: team.name })}
