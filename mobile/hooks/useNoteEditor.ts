@@ -1,4 +1,10 @@
-import { fillOutstandingLines, type Line, type Order, type ProductSummary } from '@tallybay/domain';
+import {
+  fillOutstandingLines,
+  hasPartlyCountedProduct,
+  type Line,
+  type Order,
+  type ProductSummary,
+} from '@tallybay/domain';
 import { randomUUID } from 'expo-crypto';
 import { useCallback, useState } from 'react';
 
@@ -19,6 +25,7 @@ export type EditorSheet =
   | { kind: 'newProduct'; barcode: string | null; name: string }
   | { kind: 'assignBarcode'; barcode: string }
   | { kind: 'pickProduct' }
+  | { kind: 'fill' }
   | { kind: 'details' };
 
 export interface NoteEditorState {
@@ -32,13 +39,15 @@ export interface NoteEditorState {
   createProduct(fields: Pick<ProductSummary, 'name' | 'barcode' | 'unit' | 'price'>): void;
   assignBarcode(product: ProductSummary, barcode: string): void;
   restoreProduct(product: ProductSummary): void;
-  fillOutstanding(): void;
+  /** Asks first if filling would overwrite a count that may be a real shortage. */
+  requestFill(): void;
+  fillOutstanding(options: { keepCounts: boolean }): void;
   saveDetails(details: Partial<DraftContent>): void;
   discardNote(): void;
 }
 
 export function useNoteEditor(
-  { id: noteId }: Draft,
+  { id: noteId, lines: draftLines }: Draft,
   order: Order | null,
   isLocked: boolean,
 ): NoteEditorState {
@@ -63,6 +72,18 @@ export function useNoteEditor(
     reportOutcome(isUnordered ? 'notOrdered' : outcomeIfOrdered, product);
     setSheet(null);
     return true;
+  }
+
+  function fillOutstanding({ keepCounts }: { keepCounts: boolean }): void {
+    if (!order) return;
+    try {
+      updateLines((lines) =>
+        fillOutstandingLines(lines, order, { keepCounts, createId: randomUUID }),
+      );
+      setSheet(null);
+    } catch (error) {
+      showErrorToast(error);
+    }
   }
 
   const handleScan = useScanner((event) => {
@@ -104,13 +125,11 @@ export function useNoteEditor(
         { onSuccess: () => countProduct(product) },
       );
     },
-    fillOutstanding() {
-      try {
-        if (order) updateLines((lines) => fillOutstandingLines(lines, order, randomUUID));
-      } catch (error) {
-        showErrorToast(error);
-      }
+    requestFill() {
+      if (order && hasPartlyCountedProduct(draftLines, order)) setSheet({ kind: 'fill' });
+      else fillOutstanding({ keepCounts: true });
     },
+    fillOutstanding,
     saveDetails(details) {
       updateDraft(noteId, () => details);
       setSheet(null);

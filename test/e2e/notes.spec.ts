@@ -112,6 +112,17 @@ test('Post opens Reconciliation first if the note differs from its order', async
   expect(await listDocuments(team, 'notes')).toMatchObject([{ status: 'draft' }]);
 });
 
+test('filling in the order can keep a counted shortage', async ({ openPhone }) => {
+  const { orderId } = await createOrder(team, [
+    [product, 10],
+    [await createProduct(team), 5],
+  ]);
+  const page = await openDraft(openPhone, [[product, 8]], { orderId });
+  await pressButton(page, 'Fill in what is outstanding');
+  await pressButton(page, 'Keep my counts');
+  await expect(getTotal(page)).toHaveText('130.00 RUB');
+});
+
 test('a swiped line is deleted, and Undo restores it', async ({ openPhone }) => {
   const page = await openDraft(openPhone, [
     [product, 3],

@@ -40,10 +40,31 @@ function findOrderPrice(order: Order, productId: string): number | undefined {
   return (nextOutstandingLine ?? productLines.at(-1))?.price;
 }
 
-/** Adds whatever the order still lacks after earlier notes and `lines`, at the order's prices. */
-export function fillOutstandingLines(lines: Line[], order: Order, createId: () => string): Line[] {
-  const received = addReceivedQuantities(order.received, lines, 1);
-  return listOutstandingLines(order.lines, received).reduce((filledLines, outstanding) => {
+function listMissingLines(lines: readonly Line[], order: Order): LineInput[] {
+  return listOutstandingLines(order.lines, addReceivedQuantities(order.received, lines, 1));
+}
+
+function hasProductLine(lines: readonly Line[], productId: string): boolean {
+  return lines.some((line) => line.productId === productId);
+}
+
+export function hasPartlyCountedProduct(lines: readonly Line[], order: Order): boolean {
+  return listMissingLines(lines, order).some(({ productId }) => hasProductLine(lines, productId));
+}
+
+/**
+ * Adds what the order still lacks after earlier notes and `lines`, at the order's prices.
+ * `keepCounts` skips the products that already have a line.
+ */
+export function fillOutstandingLines(
+  lines: Line[],
+  order: Order,
+  { keepCounts, createId }: { keepCounts: boolean; createId: () => string },
+): Line[] {
+  const missingLines = listMissingLines(lines, order).filter(
+    ({ productId }) => !keepCounts || !hasProductLine(lines, productId),
+  );
+  return missingLines.reduce((filledLines, outstanding) => {
     const existingLine = filledLines.find(
       ({ productId, price }) => productId === outstanding.productId && price === outstanding.price,
     );

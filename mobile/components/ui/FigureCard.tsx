@@ -10,16 +10,20 @@ import { Row } from './Layout';
 import { Text } from './Text';
 
 const ICON_TILE_SIZE = 36;
+const UNIT_WIDTH = 30;
 const VALUE_SIZES = ['figure', 'heading', 'subheading', 'large', 'body', 'detail'] as const;
 // Advance widths of Inter Bold's tabular figures.
 const DIGIT_WIDTH_EM = 0.65;
 const SEPARATOR_WIDTH_EM = 0.28;
 
 /** A number must never wrap or be cut, and `adjustsFontSizeToFit` is unreliable on Android. */
-function getFittingSize(value: string, availableWidth: number): keyof typeof fontSizes {
+function getFittingSize(value: string, hasUnit: boolean, rowWidth: number): keyof typeof fontSizes {
   const separatorCount = value.replace(/[^\s.,]/g, '').length;
   const widthEm =
     (value.length - separatorCount) * DIGIT_WIDTH_EM + separatorCount * SEPARATOR_WIDTH_EM;
+  // The unit moves to its own line only if keeping it would make the number small.
+  const isUnitInline = hasUnit && fontSizes.large * widthEm + UNIT_WIDTH <= rowWidth;
+  const availableWidth = isUnitInline ? rowWidth - UNIT_WIDTH : rowWidth;
   return VALUE_SIZES.find((size) => fontSizes[size] * widthEm <= availableWidth) ?? 'caption';
 }
 
@@ -62,7 +66,7 @@ export function FigureCard({
         onLayout={({ nativeEvent }) => setValueWidth(nativeEvent.layout.width)}
       >
         <Text
-          size={getFittingSize(value, valueWidth)}
+          size={getFittingSize(value, unit !== undefined, valueWidth)}
           weight="bold"
           isNumeric
           allowFontScaling={false}

@@ -65,6 +65,10 @@ export const receivingStrings = {
     emptyText: 'Scan the first item, or find it by name.',
     details: 'Note details',
     fillOutstanding: 'Fill in what is outstanding',
+    fillText:
+      'You counted less than was ordered of some products. Keep those counts, or raise them to match the order? The other products are added either way.',
+    keepCounts: 'Keep my counts',
+    raiseCounts: 'Match the order',
     checkAgainstOrder: 'Check against order',
     discard: 'Discard draft',
     discardTitle: 'Discard this draft?',

@@ -21,7 +21,12 @@ test('a repeated product adds 1 to its line and keeps the edited price', () => {
 });
 
 test('filling adds only what earlier notes and the draft leave outstanding', () => {
-  expect(fillOutstandingLines(buildLines(['A', 1, 450]), ORDER, () => 'new')).toMatchObject([
+  expect(
+    fillOutstandingLines(buildLines(['A', 1, 450]), ORDER, {
+      keepCounts: false,
+      createId: () => 'new',
+    }),
+  ).toMatchObject([
     { productId: 'A', qty: 4 },
     { productId: 'B', qty: 5 },
   ]);

@@ -20,7 +20,7 @@ const SCANNER_SETTINGS: BarcodeSettings = {
 const MIN_HEIGHT = 80;
 const MAX_HEIGHT = 170;
 /** What the header, code field, feedback, active line and footer need of the window's height. */
-const RESERVED_HEIGHT = 540;
+const RESERVED_HEIGHT = 480;
 
 /** The preview is a cropped strip of the frame, but the decoder reads the whole frame. */
 function isOutsidePreview(

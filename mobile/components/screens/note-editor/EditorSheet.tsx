@@ -7,6 +7,7 @@ import type { Draft } from '@/hooks/useDrafts';
 import type { EditorSheet as SheetState, NoteEditorState } from '@/hooks/useNoteEditor';
 
 import { DetailsForm } from './DetailsForm';
+import { FillQuestion } from './FillQuestion';
 import { ProductForm } from '../catalogue/ProductForm';
 import { ProductPicker } from '../catalogue/ProductPicker';
 import { LineForm } from '../lines/LineForm';
@@ -16,6 +17,7 @@ const TITLE_KEYS = {
   newProduct: 'catalogue.newProduct',
   assignBarcode: 'scanner.assignTitle',
   pickProduct: 'scanner.addByName',
+  fill: 'editor.fillOutstanding',
   details: 'editor.details',
 } as const;
 
@@ -38,6 +40,8 @@ function SheetContent({ sheet, editor, draft, order }: EditorSheetProps): ReactE
           onDone={() => setSheet(null)}
         />
       );
+    case 'fill':
+      return <FillQuestion onAnswer={editor.fillOutstanding} />;
     case 'details':
       return <DetailsForm draft={draft} order={order} onSave={editor.saveDetails} />;
     case 'pickProduct':

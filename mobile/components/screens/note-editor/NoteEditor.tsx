@@ -113,7 +113,7 @@ export function NoteEditor({ draft }: { draft: Draft }): ReactElement {
                 variant="tinted"
                 icon="checkmark-done"
                 label={t('editor.fillOutstanding')}
-                onPress={editor.fillOutstanding}
+                onPress={editor.requestFill}
               />
             )}
             <ConfirmButton
