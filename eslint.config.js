@@ -81,6 +81,20 @@ module.exports = defineConfig([
     rules: { 'no-restricted-properties': ['error', ...APIS_MISSING_IN_HERMES] },
   },
   {
+    files: ['mobile/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react',
+          importNames: ['useDeferredValue', 'useTransition', 'startTransition'],
+          message:
+            'An interrupted render leaves FlashList with indexes outside its data. Use useDebouncedValue.',
+        },
+      ],
+    },
+  },
+  {
     files: ['domain/**'],
     ignores: TEST_FILES,
     rules: {

@@ -1,11 +1,12 @@
 import { listMemberSearchKeys } from '@tallybay/domain';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { fetchMemberPage, type MemberFilter, type MemberListItem } from '@/services/member.service';
 
 import type { ListSource } from './queries/loadable';
 import { usePagedQuery } from './queries/useTeamQuery';
 import { useToday } from './useClock';
+import { useDebouncedValue } from './useDebouncedValue';
 
 export type { MemberListItem };
 
@@ -21,12 +22,8 @@ interface TeamList {
 
 export function useTeamList(): TeamList {
   const [searchText, setSearchText] = useState('');
-  const [debouncedSearchText, setDebouncedSearchText] = useState('');
+  const debouncedSearchText = useDebouncedValue(searchText, SEARCH_DEBOUNCE_MS);
   const [status, setStatus] = useState<MemberFilter['status']>('all');
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedSearchText(searchText), SEARCH_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [searchText]);
 
   const filter = {
     searchKeys: listMemberSearchKeys(debouncedSearchText),

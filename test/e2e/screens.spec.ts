@@ -81,7 +81,9 @@ function listTextsOutsideViewport() {
   return [...document.querySelectorAll('[dir=auto]:not([aria-hidden=true] *), input')]
     .filter((element) => {
       const { left, right } = element.getBoundingClientRect();
-      return left < -1 || right > window.innerWidth + 1;
+      const chipScroller = element.closest('[role=radiogroup]')?.parentElement.parentElement;
+      const isScrollable = chipScroller && getComputedStyle(chipScroller).overflowX === 'auto';
+      return !isScrollable && (left < -1 || right > window.innerWidth + 1);
     })
     .map((element) => element.textContent);
 }

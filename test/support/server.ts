@@ -51,7 +51,7 @@ async function postJson(url, body, headers = {}) {
   return response.json();
 }
 
-export const AUTH_EMULATOR_URL = `http://${LOOPBACK_HOST}:${emulatorPorts.auth}`;
+const AUTH_EMULATOR_URL = `http://${LOOPBACK_HOST}:${emulatorPorts.auth}`;
 
 export async function fetchIdToken({ email }) {
   const url = `${AUTH_EMULATOR_URL}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=emulator`;

@@ -5,7 +5,7 @@ import {
   type ProductSummary,
   type Supplier,
 } from '@tallybay/domain';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useShallow } from 'zustand/shallow';
 
 import { selectPendingProducts } from '@/store/catalogue/product-lookup';
@@ -14,6 +14,7 @@ import { openOrderReplica, productReplica, supplierReplica } from '@/store/catal
 import { filterEntries } from '@/store/outbox/outbox-entry';
 import { useOutboxStore } from '@/store/outbox/outbox.store';
 
+import { useDebouncedValue } from '../useDebouncedValue';
 import { useLoadError, type Loadable } from './loadable';
 import { useRecord } from './useTeamQuery';
 
@@ -65,7 +66,7 @@ export function useProductSearch(
 ): Loadable<ProductSummary[]> {
   const records = productReplica.useStore((state) => state.records);
   const pendingProducts = usePendingProducts();
-  const deferredSearchText = useDeferredValue(searchText);
+  const debouncedSearchText = useDebouncedValue(searchText);
   const sortedProducts = useMemo(
     () =>
       [
@@ -75,8 +76,8 @@ export function useProductSearch(
     [records, pendingProducts, filter],
   );
   const matches = useMemo(
-    () => searchRecords(sortedProducts, deferredSearchText),
-    [sortedProducts, deferredSearchText],
+    () => searchRecords(sortedProducts, debouncedSearchText),
+    [sortedProducts, debouncedSearchText],
   );
   return useReplicaSource(productReplica, matches);
 }

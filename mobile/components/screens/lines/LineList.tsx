@@ -1,18 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Line } from '@tallybay/domain';
 import { t } from 'i18next';
-import {
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Banner, Column, PagedList, Text } from '@/components/ui';
 import { useProduct } from '@/hooks/queries/useCatalogue';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { LineEditing } from '@/hooks/useLineEditing';
 import { spacing } from '@/styles/tokens';
 
@@ -57,8 +51,8 @@ export function LineList({
   const { activeLineId, removedLine, actions } = editing;
   const listRef = useRef<FlashListRef<Line>>(null);
   const activeLine = lines.find(({ id }) => id === activeLineId) ?? lines.at(-1);
-  // Deferred, so that a scan is on screen before the other rows move.
-  const otherLines = useDeferredValue(
+  // Debounced, so that a scan is on screen before the other rows move.
+  const otherLines = useDebouncedValue(
     useMemo(() => lines.filter((line) => line !== activeLine).reverse(), [lines, activeLine]),
   );
 

@@ -1,9 +1,10 @@
 import { getOrderProgress, type Line } from '@tallybay/domain';
 import { t } from 'i18next';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
 import { Banner, Button, ConfirmButton, DetailHeader, Row, Screen } from '@/components/ui';
 import { useOrder, useSupplier } from '@/hooks/queries/useCatalogue';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Draft } from '@/hooks/useDrafts';
 import { useLineRemarks } from '@/hooks/useLineRemarks';
 import { useNoteEditor } from '@/hooks/useNoteEditor';
@@ -34,11 +35,11 @@ export function NoteEditor({ draft }: { draft: Draft }): ReactElement {
     (line: Line, focusedField: 'qty' | 'price') => setSheet({ kind: 'line', line, focusedField }),
     [setSheet],
   );
-  // Deferred, because it reads every line and a scan must not wait for it.
-  const deferredLines = useDeferredValue(lines);
+  // Debounced, because it reads every line and a scan must not wait for it.
+  const debouncedLines = useDebouncedValue(lines);
   const progress = useMemo(
-    () => order && getOrderProgress(order, deferredLines),
-    [order, deferredLines],
+    () => order && getOrderProgress(order, debouncedLines),
+    [order, debouncedLines],
   );
   const hasOutstanding = progress && progress.completeProductCount < progress.orderedProductCount;
 
