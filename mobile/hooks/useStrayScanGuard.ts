@@ -1,10 +1,11 @@
+import { isValidGtin } from '@tallybay/domain';
 import { useRef } from 'react';
 import type { TextInputProps } from 'react-native';
 
 /** A keyboard scanner types faster than this, and a person does not for several keys in a row. */
 export const SCANNER_KEY_INTERVAL_MS = 60;
 const MIN_BURST_KEY_COUNT = 4;
-const TRAILING_BARCODE_PATTERN = /\d{8,14}$/;
+const GTIN_LENGTHS = [13, 12, 8];
 
 type GuardProps = Pick<
   TextInputProps,
@@ -33,8 +34,17 @@ export function useStrayScanGuard(
     },
     onSubmitEditing() {
       const isBurst = isBurstActive() && burst.current.keyCount >= MIN_BURST_KEY_COUNT;
-      if (!isBurst && !TRAILING_BARCODE_PATTERN.test(getText())) return;
-      setText(isBurst ? burst.current.textBefore : getText().replace(TRAILING_BARCODE_PATTERN, ''));
+      const text = getText();
+      // A busy JavaScript thread can split a burst, so a trailing GTIN also identifies a scan.
+      const gtinLength = GTIN_LENGTHS.find((length) => isValidGtin(text.slice(-length)));
+      const isBurstComplete =
+        isBurst &&
+        (!gtinLength ||
+          isValidGtin(text.slice(-burst.current.keyCount)) ||
+          burst.current.keyCount > gtinLength);
+      if (isBurstComplete) setText(burst.current.textBefore);
+      else if (gtinLength) setText(text.slice(0, -gtinLength));
+      else return;
       onStrayScan();
     },
   };

@@ -26,7 +26,7 @@ test('an edited name and phone are found by the Team search', async ({ openPhone
   await saveSheet(page, { 'Your name': 'Director', Phone: '8 (912) 345-67-89' });
   await openTab(page, 'Team');
   await fillFields(page, { 'Name or phone': '67-89' });
-  await expect(getButton(page, /Off duty/)).toHaveText([/Director.*\+7 912 345 67 89/]);
+  await expect(getButton(page, /Off duty/)).toHaveText([/Director.*\+7\s912\s345\s67\s89/]);
 });
 
 test("the owner edits the team's settings", async ({ openPhone }) => {

@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   titleRow: { rowGap: 0, justifyContent: 'flex-end' },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120, minWidth: 0 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 144, minWidth: 0 },
   value: { flexShrink: 1 },
 });

@@ -71,6 +71,11 @@ export function BarcodeField({ isActive, onSubmit }: BarcodeFieldProps): ReactEl
       submitBehavior="submit"
       blurOnSubmit={false}
       onPress={() => setIsTyping(true)}
+      onKeyPress={({ nativeEvent: { key } }) => {
+        const { text, submittedText } = buffer.current;
+        if (key === 'Tab' && text !== submittedText)
+          buffer.current.lastKeyTimeMs = performance.now();
+      }}
       onChangeText={trackText}
       onSubmitEditing={submitText}
       onBlur={handleBlur}

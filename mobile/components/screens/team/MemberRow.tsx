@@ -18,7 +18,7 @@ export function MemberRow({ member }: { member: MemberListItem }): ReactElement 
       title={name}
       detail={joinDetails(
         t(`team.roles.${role}`),
-        phone && formatPhone(phone),
+        phone && formatPhone(phone).replace(/ /g, '\u00a0'),
         leftDay && t('team.leftOn', { date: formatDay(leftDay) }),
       )}
       status={
