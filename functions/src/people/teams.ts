@@ -9,6 +9,7 @@ import {
   getCurrencyDecimals,
   getDay,
   queries,
+  removeDuplicates,
   splitIntoChunks,
 } from '@tallybay/domain';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -88,7 +89,7 @@ async function validateCurrencyChange(
 async function applyPolicyToToday(context: MemberContext): Promise<void> {
   const today = getDay(context.now, context.team.timeZone);
   const shifts = await queryRecords(context, queries.selectTeamShiftsOnDay(today));
-  const memberIds = [...new Set(shifts.map((shift) => shift.memberId))];
+  const memberIds = removeDuplicates(shifts.map((shift) => shift.memberId));
   for (const chunk of splitIntoChunks(memberIds, PAGE_SIZE)) {
     await Promise.all(
       chunk.map((memberId) =>
